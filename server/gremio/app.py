@@ -1,0 +1,37 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from gremio.bookings.writer_slots import create_writer_slots
+from gremio.database import create_engine
+from gremio.error_handlers import add_error_handlers
+from gremio.mail.sender import MailSender
+from gremio.routes import router
+from gremio.settings import Settings
+from gremio.weather.client import WeatherClient
+
+# A route that takes uploads passes its own `max_body_size`.
+MAX_BODY_BYTES = 64 * 1024
+
+
+def create_app(
+    *, settings: Settings, mail_sender: MailSender, weather_client: WeatherClient
+) -> FastAPI:
+    engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
+
+    @asynccontextmanager
+    async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        await engine.dispose()
+
+    # The documentation pages load scripts from a CDN; the committed openapi.json replaces them.
+    app = FastAPI(lifespan=manage_resources, max_body_size=MAX_BODY_BYTES, openapi_url=None)
+    app.state.settings = settings
+    app.state.engine = engine
+    app.state.writer_slots = create_writer_slots(settings)
+    app.state.mail_sender = mail_sender
+    app.state.weather_client = weather_client
+    add_error_handlers(app)
+    app.include_router(router)
+    return app

@@ -1,0 +1,65 @@
+"""The engine, and the one transaction that each request or job runs in."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import NullPool, event, make_url
+from sqlalchemy.exc import DBAPIError, DisconnectionError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+POOL_TIMEOUT_SECONDS = 10
+CONNECT_TIMEOUT_SECONDS = 5
+LOCK_TIMEOUT = "3s"
+
+
+def create_engine(database_url: str, *, pool_size: int | None = None) -> AsyncEngine:
+    """Create an engine. Without `pool_size` it keeps no connection, as `asyncio.run` requires."""
+    pool_options = (
+        {"poolclass": NullPool}
+        if pool_size is None
+        else {"pool_size": pool_size, "max_overflow": 0, "pool_timeout": POOL_TIMEOUT_SECONDS}
+    )
+    engine = create_async_engine(
+        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        # Parameters hold personal data, and exception messages reach the log.
+        hide_parameters=True,
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "server_settings": {"application_name": "gremio", "lock_timeout": LOCK_TIMEOUT},
+        },
+        **pool_options,
+    )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object) -> None:
+    """Make the pool replace a closed connection, without the round trips of `pool_pre_ping`."""
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
+@asynccontextmanager
+async def begin_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    """Yield a session that commits when the block ends and rolls back when it raises."""
+    async with AsyncSession(engine, expire_on_commit=False) as session:
+        yield session
+        await session.commit()
+
+
+def get_constraint_name(error: DBAPIError) -> str | None:
+    """Return the name of the constraint, or of the trigger rule, that `error` reports."""
+    return getattr(error.driver_exception, "constraint_name", None)
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    async with begin_session(request.app.state.engine) as session:
+        yield session
+
+
+# The "function" scope commits before the response is sent, so a failed commit is never a 2xx.
+DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,60 @@
+"""Configuration, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from fastapi import Depends, Request
+from pydantic import AfterValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Secret = Annotated[SecretStr, Field(min_length=32)]
+BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and database-only commands need."""
+
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
+
+    database_url: str = Field(repr=False)
+    database_pool_size: int = Field(default=10, ge=2)
+
+
+class Settings(DatabaseSettings):
+    redis_url: str = Field(default="redis://localhost:6379/0", repr=False)
+    jwt_secret: Secret
+    back_office_token: Secret
+    public_base_url: BaseUrl
+    media_directory: Path
+    weather_api_url: BaseUrl | None = None
+    booking_queue_timeout_seconds: float = Field(default=5, gt=0)
+
+    provider_name: str
+    provider_address: str
+    provider_email: str
+    provider_phone: str
+    provider_terms_url: str
+    provider_privacy_url: str
+    provider_imprint_url: str
+    provider_cancellation_terms_de: str
+    provider_cancellation_terms_en: str
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_from_address: str
+
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: list[str] = []
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]

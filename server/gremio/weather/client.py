@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class WeatherClient(Protocol):
+    """Fetches the forecast for a position."""

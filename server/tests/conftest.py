@@ -1,0 +1,116 @@
+import os
+from uuid import uuid4
+
+import asyncpg
+import httpx
+import pytest
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from gremio.app import create_app
+from gremio.database import create_engine
+from migrations.databases import (
+    create_database_if_missing,
+    drop_database,
+    replace_database_name,
+    upgrade_database,
+)
+from tests.support.servers import serve_app
+from tests.support.settings import build_settings
+
+
+@pytest.fixture(scope="session")
+async def migrated_database_url():
+    """A database for this run alone, on the server that DATABASE_URL names."""
+    server_url = os.environ.get("DATABASE_URL", "postgresql:///postgres")
+    url = replace_database_name(server_url, f"gremio_test_{uuid4().hex[:12]}")
+    await create_database_if_missing(url)
+    try:
+        await upgrade_database(url)
+        yield url
+    finally:
+        await drop_database(url)
+
+
+@pytest.fixture(scope="session")
+async def autocommit_connection(migrated_database_url):
+    connection = await asyncpg.connect(migrated_database_url)
+    yield connection
+    await connection.close()
+
+
+@pytest.fixture(scope="session")
+async def delete_all_rows(autocommit_connection):
+    tables = await autocommit_connection.fetch(
+        "SELECT tablename FROM pg_tables"
+        " WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
+    )
+    # One statement, so foreign keys are checked at its end. Much faster than TRUNCATE.
+    deletions = ", ".join(f'delete_{name} AS (DELETE FROM "{name}")' for (name,) in tables)
+    return lambda: autocommit_connection.execute(f"WITH {deletions} SELECT" if tables else "SELECT")
+
+
+@pytest.fixture
+async def database_url(migrated_database_url, delete_all_rows):
+    """The test database, with every table empty."""
+    await delete_all_rows()
+    return migrated_database_url
+
+
+@pytest.fixture
+def sql(database_url, autocommit_connection):
+    """An asyncpg connection, for acting as the back office does."""
+    return autocommit_connection
+
+
+@pytest.fixture(scope="session")
+async def shared_engine(migrated_database_url):
+    engine = create_engine(migrated_database_url, pool_size=4)
+    yield engine
+    await engine.dispose()
+
+
+@pytest.fixture
+def engine(database_url, shared_engine):
+    return shared_engine
+
+
+@pytest.fixture
+async def session(engine):
+    async with AsyncSession(engine, expire_on_commit=False) as session:
+        yield session
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return build_settings(database_url=database_url, media_directory=tmp_path / "media")
+
+
+@pytest.fixture
+def mail_sender():
+    return None
+
+
+@pytest.fixture
+def weather_client():
+    return None
+
+
+@pytest.fixture
+async def app(settings, mail_sender, weather_client):
+    app = create_app(settings=settings, mail_sender=mail_sender, weather_client=weather_client)
+    yield app
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+async def client(app):
+    transport = httpx.ASGITransport(app)
+    async with httpx.AsyncClient(transport=transport, base_url="http://test") as client:
+        yield client
+
+
+@pytest.fixture
+async def server_url(app):
+    """The app on a real port, with its lifespan running, for tests that open a socket."""
+    async with serve_app(app) as url:
+        yield url
