@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { screenMargin, spacing } from '../../themes/metrics';
+import { createThemedStyles } from '../../themes/theme';
+
+/** Holds a screen's main action below its scrolling content, clear of the home bar. */
+export function ActionBar({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: screenMargin,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.bar,
+  },
+}));

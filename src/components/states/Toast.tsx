@@ -1,0 +1,105 @@
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { radii, screenMargin, sizes, spacing } from '../../themes/metrics';
+import { createThemedStyles } from '../../themes/theme';
+import { Touchable } from '../buttons/Touchable';
+import { Text } from '../text/Text';
+
+interface ToastOptions {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+type ShowToast = (toast: ToastOptions) => void;
+
+const durationMs = 4000;
+const durationWithActionMs = 8000;
+// Clears both the tab bar and an action bar.
+const bottomOffset = 88;
+
+const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a function that shows a short confirmation and replaces the previous one. */
+export function useToast(): ShowToast {
+  const showToast = useContext(ToastContext);
+  if (!showToast) {
+    throw new Error('useToast was called outside a ToastProvider.');
+  }
+  return showToast;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? durationWithActionMs : durationMs,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () => void }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  return (
+    <View
+      role="status"
+      style={[styles.toast, { bottom: bottom + bottomOffset }, !action && styles.passive]}
+    >
+      <Text color="onInverseSurface" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        >
+          <Text variant="buttonCompact" color="inverseLink">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    position: 'absolute',
+    left: screenMargin,
+    right: screenMargin,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
+}));

@@ -1,0 +1,3 @@
+export function WatchlistScreen() {
+  return null;
+}
