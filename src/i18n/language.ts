@@ -7,6 +7,8 @@ export function isLanguage(code: string): code is Language {
 }
 
 /** Returns the first of the phone's `languageCodes` that the app speaks, or English. */
-export function getPreferredLanguage(languageCodes: readonly string[]): Language {
+export function getPreferredLanguage(
+  languageCodes: readonly string[],
+): Language {
   return languageCodes.find(isLanguage) ?? 'en';
 }

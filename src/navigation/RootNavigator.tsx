@@ -1,4 +1,8 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 
@@ -12,7 +16,10 @@ export function RootNavigator() {
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background },
+    };
   }, [colors, isDark]);
 
   return (

@@ -25,20 +25,25 @@ export function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-<Stack.Screen name="Scanner" component={ScannerScreen} />
-<Stack.Screen name="SeminarDetail" component={SeminarDetailScreen} />
-<Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-<Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
-<Stack.Screen name="SignIn" component={SignInScreen} />
-<Stack.Screen name="Register" component={RegisterScreen} />
-<Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-<Stack.Screen name="Profile" component={ProfileScreen} />
-<Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-<Stack.Screen name="Glossary" component={GlossaryScreen} />
-<Stack.Screen name="GlossaryTerm" component={GlossaryTermScreen} />
-<Stack.Screen name="Notifications" component={NotificationsScreen} />
-<Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-<Stack.Screen name="Feedback" component={FeedbackScreen} />
-<Stack.Screen name="Legal" component={LegalScreen} />
-</Stack.Navigator>);}
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="SeminarDetail" component={SeminarDetailScreen} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen name="GlossaryTerm" component={GlossaryTermScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen
+        name="NotificationSettings"
+        component={NotificationSettingsScreen}
+      />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -29,7 +29,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom, spacing.xs) },
+      ]}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
@@ -39,7 +42,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
         function selectTab() {
           // `useScrollToTop` listens for this event.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
           if (!isSelected) {
             navigation.navigate(name, route.params);
           }
@@ -59,7 +66,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Icon glyph={tabIcons[name]} color={color} size={21} />
             </View>
-            <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+            <Text
+              variant="tab"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
               {label}
             </Text>
           </Touchable>
@@ -78,7 +90,13 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.bar,
   },
   // Widths follow the labels, so that "Meine Seminare" fits at 320 pt.
-  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radii.card },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: radii.card,
+  },
   pill: {
     width: 52,
     height: 30,

@@ -1,4 +1,7 @@
-import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 
 import { MySeminarsScreen } from '../screens/bookings/MySeminarsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -16,10 +19,16 @@ function renderTabBar(tabBarProps: BottomTabBarProps) {
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator tabBar={renderTabBar} backBehavior="history" screenOptions={{ headerShown: false }}>
-<Tab.Screen name="Search" component={SearchScreen} />
-<Tab.Screen name="Map" component={MapScreen} />
-<Tab.Screen name="Watchlist" component={WatchlistScreen} />
-<Tab.Screen name="MySeminars" component={MySeminarsScreen} />
-<Tab.Screen name="More" component={MoreScreen} />
-</Tab.Navigator>);}
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Watchlist" component={WatchlistScreen} />
+      <Tab.Screen name="MySeminars" component={MySeminarsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,5 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
@@ -30,15 +33,14 @@ export type StackParamList = {
   Legal: undefined;
 };
 
-export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
-  StackParamList,
-  Name
->;
+export type StackScreenProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
 
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
-  BottomTabScreenProps<TabParamList, Name>,
-  StackScreenProps<keyof StackParamList>
->;
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    StackScreenProps<keyof StackParamList>
+  >;
 
 declare global {
   // Types `useNavigation()` everywhere.

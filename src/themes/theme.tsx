@@ -36,9 +36,9 @@ export function useTheme(): Theme {
 }
 
 /** Builds a style sheet once per theme and returns a hook that selects the current one. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  buildStyles: (colors: Colors) => Styles,
-): () => Styles {
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (colors: Colors) => Styles): () => Styles {
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
 

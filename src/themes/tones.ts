@@ -2,12 +2,7 @@ import type { ColorName } from './colors';
 
 /** The meaning of a status, which decides its colours in every component. */
 export type Tone =
-  | 'neutral'
-  | 'success'
-  | 'info'
-  | 'warning'
-  | 'waitlist'
-  | 'danger';
+  'neutral' | 'success' | 'info' | 'warning' | 'waitlist' | 'danger';
 
 interface ToneColors {
   foreground: ColorName;

@@ -9,7 +9,10 @@ import type { Language } from '../i18n/language';
 const seminarTimeZone = 'Europe/Berlin';
 
 /** Returns `time` in the zone of all seminars. A date without a time is midnight there. */
-export function toBerlinTime(time: MomentInput, language: Language = 'en'): Moment {
+export function toBerlinTime(
+  time: MomentInput,
+  language: Language = 'en',
+): Moment {
   return moment.tz(time, seminarTimeZone).locale(language);
 }
 

@@ -1,4 +1,9 @@
-import { formatDate, formatLongDateRange, formatShortDateRange, formatTime } from './date-format';
+import {
+  formatDate,
+  formatLongDateRange,
+  formatShortDateRange,
+  formatTime,
+} from './date-format';
 
 const week = { startAt: '2027-01-25T13:00:00Z', endAt: '2027-01-29T11:30:00Z' };
 
@@ -29,7 +34,10 @@ test.each([
   [week, '25–29 Jan'],
   [{ ...week, endAt: '2027-01-25T16:00:00Z' }, '25 Jan'],
   [{ ...week, endAt: '2027-02-02T16:00:00Z' }, '25 Jan – 2 Feb'],
-  [{ startAt: '2027-12-30T09:00:00Z', endAt: '2028-01-02T09:00:00Z' }, '30 Dec 2027 – 2 Jan 2028'],
+  [
+    { startAt: '2027-12-30T09:00:00Z', endAt: '2028-01-02T09:00:00Z' },
+    '30 Dec 2027 – 2 Jan 2028',
+  ],
 ])('formats the short range %j as %s', (range, expected) => {
   expect(formatShortDateRange(range, 'en')).toBe(expected);
 });

@@ -15,11 +15,17 @@ function isInCurrentYear(time: Moment): boolean {
 }
 
 /** Returns the parts of the start date that the end date does not repeat. */
-function getStartPattern(start: Moment, end: Moment, dayPattern: string): string {
+function getStartPattern(
+  start: Moment,
+  end: Moment,
+  dayPattern: string,
+): string {
   if (start.isSame(end, 'month')) {
     return dayPattern;
   }
-  return start.isSame(end, 'year') ? `${dayPattern} MMM` : `${dayPattern} MMM YYYY`;
+  return start.isSame(end, 'year')
+    ? `${dayPattern} MMM`
+    : `${dayPattern} MMM YYYY`;
 }
 
 /** Formats as "14:00". Like every function here, it uses Berlin time. */
@@ -35,7 +41,10 @@ export function formatDate(time: MomentInput, language: Language): string {
 }
 
 /** Formats as "25–29 Jan", or as "25 Jan" for a single day. */
-export function formatShortDateRange({ startAt, endAt }: DateRange, language: Language): string {
+export function formatShortDateRange(
+  { startAt, endAt }: DateRange,
+  language: Language,
+): string {
   const start = toBerlinTime(startAt, language);
   const end = toBerlinTime(endAt, language);
   const endText = formatDate(endAt, language);
@@ -43,11 +52,18 @@ export function formatShortDateRange({ startAt, endAt }: DateRange, language: La
     return endText;
   }
   const separator = start.isSame(end, 'month') ? '–' : ' – ';
-  return start.format(getStartPattern(start, end, dayPatterns[language])) + separator + endText;
+  return (
+    start.format(getStartPattern(start, end, dayPatterns[language])) +
+    separator +
+    endText
+  );
 }
 
 /** Formats as "Mon 25 – Fri 29 Jan 2027", or as "Mon 25 Jan 2027" for a single day. */
-export function formatLongDateRange({ startAt, endAt }: DateRange, language: Language): string {
+export function formatLongDateRange(
+  { startAt, endAt }: DateRange,
+  language: Language,
+): string {
   const start = toBerlinTime(startAt, language);
   const end = toBerlinTime(endAt, language);
   const dayPattern = `ddd ${dayPatterns[language]}`;

@@ -67,7 +67,11 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { label: labelColor, background, border } = getButtonColors(variant, isDisabled);
+  const {
+    label: labelColor,
+    background,
+    border,
+  } = getButtonColors(variant, isDisabled);
 
   return (
     <Touchable
@@ -84,7 +88,9 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[labelColor]} />
+      )}
       {icon && !isLoading && <Icon glyph={icon} color={labelColor} size={18} />}
       <Text
         variant={isCompact ? 'buttonCompact' : 'button'}

@@ -12,7 +12,10 @@ export function Card({ isPadded = false, style, ...viewProps }: CardProps) {
   const styles = useStyles();
 
   return (
-    <View {...viewProps} style={[styles.card, isPadded && styles.padded, style]} />
+    <View
+      {...viewProps}
+      style={[styles.card, isPadded && styles.padded, style]}
+    />
   );
 }
 

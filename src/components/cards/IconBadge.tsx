@@ -12,7 +12,11 @@ interface IconBadgeProps {
 }
 
 /** An icon in a tinted circle. */
-export function IconBadge({ icon, tone = 'success', diameter = 40 }: IconBadgeProps) {
+export function IconBadge({
+  icon,
+  tone = 'success',
+  diameter = 40,
+}: IconBadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
 
@@ -20,10 +24,18 @@ export function IconBadge({ icon, tone = 'success', diameter = 40 }: IconBadgePr
     <View
       style={[
         styles.badge,
-        { width: diameter, height: diameter, backgroundColor: colors[background] },
+        {
+          width: diameter,
+          height: diameter,
+          backgroundColor: colors[background],
+        },
       ]}
     >
-      <Icon glyph={icon} color={foreground} size={Math.round(diameter * 0.47)} />
+      <Icon
+        glyph={icon}
+        color={foreground}
+        size={Math.round(diameter * 0.47)}
+      />
     </View>
   );
 }

@@ -45,7 +45,9 @@ export function MenuRow({
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
       labelColor={isDanger ? 'danger' : 'text'}
-      leading={icon && <Icon glyph={icon} color={isDanger ? 'danger' : 'success'} />}
+      leading={
+        icon && <Icon glyph={icon} color={isDanger ? 'danger' : 'success'} />
+      }
       trailing={
         <>
           {value ? (
@@ -56,7 +58,9 @@ export function MenuRow({
           {isLoading ? (
             <ActivityIndicator aria-hidden color={colors.textSecondary} />
           ) : (
-            trailingIcon && <Icon glyph={trailingIcon} color="textSecondary" size={18} />
+            trailingIcon && (
+              <Icon glyph={trailingIcon} color="textSecondary" size={18} />
+            )
           )}
         </>
       }

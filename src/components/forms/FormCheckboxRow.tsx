@@ -6,7 +6,10 @@ import { CheckboxRow, type CheckboxRowProps } from '../inputs/CheckboxRow';
 import { FieldMessage } from '../inputs/FieldMessage';
 import { getVisibleError } from './field-error';
 
-interface FormCheckboxRowProps extends Omit<CheckboxRowProps, 'value' | 'onChange'> {
+interface FormCheckboxRowProps extends Omit<
+  CheckboxRowProps,
+  'value' | 'onChange'
+> {
   name: string;
 }
 
@@ -16,7 +19,11 @@ export function FormCheckboxRow({ name, ...rowProps }: FormCheckboxRowProps) {
   return (
     <View style={styles.field}>
       <Card>
-        <CheckboxRow {...rowProps} value={Boolean(input.value)} onChange={input.onChange} />
+        <CheckboxRow
+          {...rowProps}
+          value={Boolean(input.value)}
+          onChange={input.onChange}
+        />
       </Card>
       <FieldMessage error={getVisibleError(meta)} />
     </View>

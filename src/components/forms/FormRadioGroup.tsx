@@ -3,8 +3,10 @@ import { useField } from 'react-final-form';
 import { RadioGroup, type RadioGroupProps } from '../inputs/RadioGroup';
 import { getVisibleError } from './field-error';
 
-interface FormRadioGroupProps
-  extends Omit<RadioGroupProps<string>, 'value' | 'onChange' | 'error'> {
+interface FormRadioGroupProps extends Omit<
+  RadioGroupProps<string>,
+  'value' | 'onChange' | 'error'
+> {
   name: string;
 }
 

@@ -3,8 +3,10 @@ import { useField } from 'react-final-form';
 import { TextField, type TextFieldProps } from '../inputs/TextField';
 import { getVisibleError } from './field-error';
 
-interface FormTextFieldProps
-  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'> {
+interface FormTextFieldProps extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'error'
+> {
   name: string;
   /** Shows a validation error while the user types, for short fixed-format values. */
   showsErrorWhileTyping?: boolean;
@@ -19,7 +21,8 @@ export function FormTextField({
   ...fieldProps
 }: FormTextFieldProps) {
   const { input, meta } = useField<string>(name, { parse: keepEmptyString });
-  const typingError = showsErrorWhileTyping && meta.modified ? meta.error : undefined;
+  const typingError =
+    showsErrorWhileTyping && meta.modified ? meta.error : undefined;
 
   return (
     <TextField

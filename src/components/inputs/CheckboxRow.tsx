@@ -11,7 +11,11 @@ export interface CheckboxRowProps {
   description?: string;
 }
 
-export function CheckboxRow({ value, onChange, ...rowProps }: CheckboxRowProps) {
+export function CheckboxRow({
+  value,
+  onChange,
+  ...rowProps
+}: CheckboxRowProps) {
   return (
     <Row
       {...rowProps}

@@ -26,9 +26,18 @@ export function FilterChip({
   const color = isActive ? 'success' : 'text';
 
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.chip, isActive && styles.activeChip]}>
-        <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         <Icon glyph={ChevronDown} color={color} size={sizes.smallIcon} />

@@ -21,7 +21,11 @@ export function SegmentedControl<Value extends string | number | null>({
   const styles = useStyles();
 
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={styles.track}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (

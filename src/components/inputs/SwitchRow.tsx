@@ -1,5 +1,8 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { radii } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme';
@@ -30,7 +33,9 @@ export function SwitchRow({
 }: SwitchRowProps) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? thumbTravel : 0, { duration: 150 }) }],
+    transform: [
+      { translateX: withTiming(value ? thumbTravel : 0, { duration: 150 }) },
+    ],
   }));
 
   return (
@@ -42,7 +47,13 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       leading={icon && <Icon glyph={icon} color="success" />}
       trailing={
-        <View style={[styles.track, value && styles.trackOn, isDisabled && styles.disabled]}>
+        <View
+          style={[
+            styles.track,
+            value && styles.trackOn,
+            isDisabled && styles.disabled,
+          ]}
+        >
           <Animated.View style={[styles.thumb, thumbPosition]} />
         </View>
       }

@@ -10,8 +10,10 @@ import { Text } from '../text/Text';
 import { FieldMessage } from './FieldMessage';
 import { InputBox, type InputBoxProps } from './InputBox';
 
-export interface TextFieldProps
-  extends Omit<InputBoxProps, 'hasError' | 'trailing' | 'style'> {
+export interface TextFieldProps extends Omit<
+  InputBoxProps,
+  'hasError' | 'trailing' | 'style'
+> {
   label: string;
   error?: string;
   hint?: string;
@@ -48,7 +50,9 @@ export function TextField({
               variant="plain"
               icon={isRevealed ? EyeOff : Eye}
               iconColor="textSecondary"
-              accessibilityLabel={t(isRevealed ? 'common.hideInput' : 'common.showInput')}
+              accessibilityLabel={t(
+                isRevealed ? 'common.hideInput' : 'common.showInput',
+              )}
               onPress={() => setIsRevealed(!isRevealed)}
             />
           )
@@ -60,7 +64,9 @@ export function TextField({
           {characterLimit !== undefined && (
             <Text
               variant="caption"
-              color={characterCount > characterLimit ? 'danger' : 'textSecondary'}
+              color={
+                characterCount > characterLimit ? 'danger' : 'textSecondary'
+              }
               style={styles.counter}
             >
               {`${characterCount} / ${characterLimit}`}

@@ -3,7 +3,10 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '../../themes/theme';
 
-interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
+interface PullToRefreshProps extends Omit<
+  RefreshControlProps,
+  'refreshing' | 'onRefresh'
+> {
   onRefresh: () => PromiseLike<unknown>;
 }
 
@@ -11,7 +14,10 @@ interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'o
  * A list's `refreshControl`. It spins only for a refresh that the user asked for, so that
  * background refetches do not move the list.
  */
-export function PullToRefresh({ onRefresh, ...controlProps }: PullToRefreshProps) {
+export function PullToRefresh({
+  onRefresh,
+  ...controlProps
+}: PullToRefreshProps) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

@@ -21,7 +21,11 @@ export function Screen({ children, isFullBleed = false }: ScreenProps) {
       behavior="padding"
       style={[
         styles.screen,
-        !isFullBleed && { paddingTop: top, paddingLeft: left, paddingRight: right },
+        !isFullBleed && {
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+        },
       ]}
     >
       {children}

@@ -13,7 +13,12 @@ interface TabHeaderProps {
 export function TabHeader({ title, action }: TabHeaderProps) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+      <Text
+        role="heading"
+        variant="largeTitle"
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {title}
       </Text>
       {action}

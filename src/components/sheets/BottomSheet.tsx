@@ -49,8 +49,6 @@ export function BottomSheet({
       animationOutTiming={animationDuration}
       backdropTransitionOutTiming={1}
       backdropOpacity={0.55}
-      statusBarTranslucent
-      navigationBarTranslucent
       style={styles.modal}
     >
       <KeyboardAvoidingView
@@ -59,15 +57,30 @@ export function BottomSheet({
       >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(bottom, spacing.lg) }]}
+          style={[
+            styles.sheet,
+            { paddingBottom: Math.max(bottom, spacing.lg) },
+          ]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </Text>
-            <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
+            <IconButton
+              icon={X}
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -79,7 +92,11 @@ export function BottomSheet({
 
 const useStyles = createThemedStyles(colors => ({
   modal: { margin: 0 },
-  keyboardArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  keyboardArea: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
@@ -95,5 +112,9 @@ const useStyles = createThemedStyles(colors => ({
   },
   title: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: screenMargin },
-  footer: { gap: spacing.sm, paddingHorizontal: screenMargin, paddingTop: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: screenMargin,
+    paddingTop: spacing.lg,
+  },
 }));

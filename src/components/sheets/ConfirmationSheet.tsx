@@ -35,7 +35,12 @@ export function ConfirmationSheet({
       onClose={onDismiss}
       footer={
         <>
-          <Button variant="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+          <Button
+            variant="danger"
+            label={confirmLabel}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
           <Button variant="muted" label={dismissLabel} onPress={onDismiss} />
         </>
       }

@@ -19,7 +19,14 @@ interface BannerProps {
 }
 
 /** An inline notice. The `danger` tone reports a failure and is read out at once. */
-export function Banner({ tone, icon, message, detail, action, style }: BannerProps) {
+export function Banner({
+  tone,
+  icon,
+  message,
+  detail,
+  action,
+  style,
+}: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
   const isFailure = tone === 'danger';
@@ -41,7 +48,9 @@ export function Banner({ tone, icon, message, detail, action, style }: BannerPro
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} variant="link" isCompact style={styles.action} />}
+      {action && (
+        <Button {...action} variant="link" isCompact style={styles.action} />
+      )}
     </View>
   );
 }
@@ -57,5 +66,9 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1 },
   detail: { maxWidth: '50%', textAlign: 'right' },
-  action: { alignSelf: 'flex-end', marginTop: -spacing.lg, marginEnd: spacing.xs },
+  action: {
+    alignSelf: 'flex-end',
+    marginTop: -spacing.lg,
+    marginEnd: spacing.xs,
+  },
 });

@@ -34,7 +34,11 @@ export function EmptyState({
     <View style={[styles.container, isCompact && styles.compact]}>
       <IconBadge icon={icon} tone={tone} diameter={isCompact ? 56 : 104} />
       <View style={styles.texts}>
-        <Text role="heading" variant={isCompact ? 'section' : 'title'} style={styles.text}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'section' : 'title'}
+          style={styles.text}
+        >
           {title}
         </Text>
         <Text color="textSecondary" style={styles.text}>
@@ -44,7 +48,9 @@ export function EmptyState({
       {action && (
         <View style={styles.actions}>
           <Button {...action} isCompact={isCompact} />
-          {secondaryAction && <Button {...secondaryAction} variant="link" isCompact />}
+          {secondaryAction && (
+            <Button {...secondaryAction} variant="link" isCompact />
+          )}
         </View>
       )}
     </View>

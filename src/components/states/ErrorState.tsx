@@ -13,7 +13,13 @@ interface ErrorStateProps {
 }
 
 /** Replaces content that could not be loaded. */
-export function ErrorState({ message, onRetry, title, isRetrying, isCompact }: ErrorStateProps) {
+export function ErrorState({
+  message,
+  onRetry,
+  title,
+  isRetrying,
+  isCompact,
+}: ErrorStateProps) {
   const { t } = useTranslation();
   useAnnouncement(message);
 
@@ -23,7 +29,11 @@ export function ErrorState({ message, onRetry, title, isRetrying, isCompact }: E
       tone="warning"
       title={title ?? t('common.loadFailed')}
       message={message}
-      action={{ label: t('common.retry'), onPress: onRetry, isLoading: isRetrying }}
+      action={{
+        label: t('common.retry'),
+        onPress: onRetry,
+        isLoading: isRetrying,
+      }}
       isCompact={isCompact}
     />
   );

@@ -1,6 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type DimensionValue,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -28,7 +34,9 @@ export function Skeleton({ children, style }: SkeletonProps) {
 
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')}>
-      <Animated.View style={[styles.blocks, style, pulse]}>{children}</Animated.View>
+      <Animated.View style={[styles.blocks, style, pulse]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }
@@ -39,11 +47,22 @@ interface SkeletonBlockProps {
   radius?: number;
 }
 
-export function SkeletonBlock({ width = '100%', height = 16, radius = 8 }: SkeletonBlockProps) {
+export function SkeletonBlock({
+  width = '100%',
+  height = 16,
+  radius = 8,
+}: SkeletonBlockProps) {
   const { colors } = useTheme();
 
   return (
-    <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: radius,
+        backgroundColor: colors.border,
+      }}
+    />
   );
 }
 

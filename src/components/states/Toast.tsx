@@ -1,4 +1,10 @@
-import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,7 +59,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () => void }) {
+function Toast({
+  message,
+  action,
+  onDismiss,
+}: ToastOptions & { onDismiss: () => void }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(message);
@@ -61,7 +71,11 @@ function Toast({ message, action, onDismiss }: ToastOptions & { onDismiss: () =>
   return (
     <View
       role="status"
-      style={[styles.toast, { bottom: bottom + bottomOffset }, !action && styles.passive]}
+      style={[
+        styles.toast,
+        { bottom: bottom + bottomOffset },
+        !action && styles.passive,
+      ]}
     >
       <Text color="onInverseSurface" style={styles.message}>
         {message}
