@@ -4,7 +4,7 @@ cd "$(dirname "$0")/../server" || exit 1
 
 if [ ! -x .venv/bin/python ]; then
   echo "server/.venv is missing. Create it with:" >&2
-  echo "  python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt" >&2
+  echo "  python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements-dev.txt -e server" >&2
   exit 1
 fi
 
