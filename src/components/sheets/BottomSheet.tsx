@@ -1,7 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +47,14 @@ export function BottomSheet({
     <Modal
       isVisible={isVisible}
       aria-label={title}
-      onBackdropPress={onClose}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationInTiming={animationDuration}
@@ -92,6 +104,7 @@ export function BottomSheet({
 
 const useStyles = createThemedStyles(colors => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   keyboardArea: {
     flex: 1,
     justifyContent: 'flex-end',
