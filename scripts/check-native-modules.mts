@@ -1,0 +1,79 @@
+/** Checks the steps of a native build that need no SDK: autolinking and codegen. */
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import packageManifest from '../package.json';
+import {
+  PLATFORMS,
+  runReactNative,
+  type Platform,
+} from './react-native-cli.mts';
+
+const CODEGEN_DIRECTORY = 'build/codegen';
+
+// react-native.config.js excludes these on purpose.
+const EXCLUDED_PACKAGES: Record<Platform, string[]> = {
+  android: [],
+  ios: ['react-native-vision-camera-barcode-scanner'],
+};
+
+interface AutolinkingConfig {
+  project: Partial<Record<Platform, object | null>>;
+  dependencies: Record<
+    string,
+    { platforms: Partial<Record<Platform, object | null>> }
+  >;
+}
+
+function listNativePackages(platform: Platform): string[] {
+  return Object.keys(packageManifest.dependencies).filter(
+    name =>
+      existsSync(path.join('node_modules', name, 'android')) &&
+      name !== 'react-native' &&
+      !EXCLUDED_PACKAGES[platform].includes(name),
+  );
+}
+
+function checkAutolinking(platform: Platform): void {
+  const config: AutolinkingConfig = JSON.parse(
+    runReactNative('config', `--platform=${platform}`),
+  );
+  assert.ok(
+    config.project[platform],
+    `No native project found in ${platform}/`,
+  );
+
+  const nativePackages = listNativePackages(platform);
+  const unlinkedPackages = nativePackages.filter(
+    name => !config.dependencies[name]?.platforms[platform],
+  );
+  assert.equal(
+    unlinkedPackages.length,
+    0,
+    `Not autolinked on ${platform}: ${unlinkedPackages.join(', ')}`,
+  );
+  console.log(`${platform}: ${nativePackages.length} packages autolinked`);
+}
+
+function checkCodegen(platform: Platform): void {
+  const outputDirectory = path.join(CODEGEN_DIRECTORY, platform);
+  rmSync(outputDirectory, { recursive: true, force: true });
+  runReactNative(
+    'codegen',
+    `--platform=${platform}`,
+    `--outputPath=${outputDirectory}`,
+  );
+
+  const headerCount = readdirSync(outputDirectory, {
+    recursive: true,
+    encoding: 'utf8',
+  }).filter(name => name.endsWith('.h')).length;
+  assert.ok(headerCount > 0, `Codegen wrote no header to ${outputDirectory}`);
+  console.log(`${platform}: ${headerCount} headers generated`);
+}
+
+for (const platform of PLATFORMS) {
+  checkAutolinking(platform);
+  checkCodegen(platform);
+}
