@@ -1,0 +1,58 @@
+from contextlib import suppress
+from ipaddress import IPv6Address, IPv6Network
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import OAuth2PasswordBearer
+
+from gremio.accounts.errors import NotAuthenticatedError
+from gremio.accounts.login_sessions import authenticate
+from gremio.accounts.tokens import TokenClaims
+from gremio.database import DatabaseSession
+from gremio.settings import AppSettings
+
+_IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
+
+BearerToken = Annotated[
+    str | None, Depends(OAuth2PasswordBearer(tokenUrl="auth/login", auto_error=False))
+]
+
+
+async def get_current_claims(
+    session: DatabaseSession, settings: AppSettings, token: BearerToken
+) -> TokenClaims:
+    if token is None:
+        raise NotAuthenticatedError
+    return await authenticate(session=session, settings=settings, access_token=token)
+
+
+CurrentClaims = Annotated[TokenClaims, Depends(get_current_claims)]
+
+
+async def get_current_user_id(claims: CurrentClaims) -> UUID:
+    return claims.user_id
+
+
+async def get_optional_user_id(
+    session: DatabaseSession, settings: AppSettings, token: BearerToken
+) -> UUID | None:
+    """Return None without a token. A bad token is still a 401, so that the app refreshes it."""
+    if token is None:
+        return None
+    return (await get_current_claims(session, settings, token)).user_id
+
+
+async def get_client_address(request: Request) -> str:
+    """Return the IPv4 address, or the IPv6 network: a subscriber has all of its addresses."""
+    host = request.client.host if request.client else ""
+    with suppress(ValueError):
+        address = IPv6Address(host)
+        network = IPv6Network((address, _IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+        return str(address.ipv4_mapped or network)
+    return host
+
+
+CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+OptionalUserId = Annotated[UUID | None, Depends(get_optional_user_id)]
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,0 +1,8 @@
+"""The languages of the product."""
+
+from enum import StrEnum
+
+
+class Language(StrEnum):
+    GERMAN = "de"
+    ENGLISH = "en"
