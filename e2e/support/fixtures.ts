@@ -46,7 +46,6 @@ export const test = base.extend<Fixtures>({
   },
 
   sql: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const client = await connectToDatabase();
       // Every test has the same client address, so their attempts would add up.
