@@ -32,6 +32,7 @@ test.each([
   ['ausserordentliche', 'Außerordentliche Kündigung'],
   ['betriebsrat', 'Betriebsrat'],
   ['mit', 'Mitbestimmung'],
+  ['Einigunsstele', 'Einigungsstelle'],
   ['SBV', 'Schwerbehindertenvertretung (SBV)'],
   ['Betriebs-Vereinbarung', 'Betriebsvereinbarung'],
 ])('"%s" ranks %s first', (query, expectedTerm) => {

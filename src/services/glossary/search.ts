@@ -1,4 +1,4 @@
-import Fuse, { type IFuseOptions } from 'fuse.js';
+import Fuse from 'fuse.js';
 
 import type { GlossaryEntry } from './entries';
 import { foldText } from './text-folding';
@@ -10,28 +10,62 @@ interface SearchRecord {
   fullText: string;
 }
 
-const fuseOptions: IFuseOptions<SearchRecord> = {
-  keys: [{ name: 'term', weight: 3 }, 'translation'],
-  // Allows one typing error from five letters, and two from ten.
-  threshold: 0.22,
-  // A match anywhere in a long compound counts, but one at the start ranks higher.
-  distance: 2000,
-};
+const nameFields = ['term', 'translation'] as const;
+const lettersPerTypingError = 5;
+// Each permitted error costs Fuse another pass over every name.
+const maxTypingErrorCount = 2;
 
 /** Drops the spaces too, since people split and join compounds freely. */
 function foldName(name: string): string {
   return foldText(name).replace(/ /g, '');
 }
 
+/** Ranks a match at the start of a name first, and among those the shortest name. */
+function findExactNames(records: SearchRecord[], name: string): SearchRecord[] {
+  return nameFields.flatMap(field =>
+    records
+      .filter(record => record[field].includes(name))
+      .sort(
+        (first, second) =>
+          first[field].indexOf(name) - second[field].indexOf(name) ||
+          first[field].length - second[field].length,
+      ),
+  );
+}
+
+function findSimilarNames(
+  records: SearchRecord[],
+  name: string,
+): SearchRecord[] {
+  const errorCount = Math.min(
+    Math.floor(name.length / lettersPerTypingError),
+    maxTypingErrorCount,
+  );
+  const candidates = records.filter(record =>
+    nameFields.some(field => record[field].length >= name.length - errorCount),
+  );
+  const fuse = new Fuse(candidates, {
+    keys: [...nameFields],
+    threshold: errorCount / name.length,
+    ignoreLocation: true,
+  });
+  return fuse.search(name).map(({ item }) => item);
+}
+
 /** Matches a number only as a whole, so that "§ 9" does not find § 99. */
-function containsWord(fullText: string, word: string): boolean {
-  return fullText.includes(/^\d+$/.test(word) ? ` ${word} ` : word);
+function findInFullText(records: SearchRecord[], text: string): SearchRecord[] {
+  const words = text
+    .split(' ')
+    .map(word => (/^\d+$/.test(word) ? ` ${word} ` : word));
+  return records.filter(({ fullText }) =>
+    words.every(word => fullText.includes(word)),
+  );
 }
 
 /**
- * Indexes `entries` and returns a search function. Its results start with fuzzy matches of the
- * term in either language, followed by entries whose text contains every word of the query.
- * Fuzzy matching of the definitions would be slow, and would match nearly every entry.
+ * Indexes `entries` and returns a search function. Its results start with the terms that contain
+ * the query in either language or, failing that, resemble it. The entries whose text has every
+ * word of the query follow. Fuzzy matching of definitions would find nearly every entry.
  */
 export function createGlossarySearch(
   entries: readonly GlossaryEntry[],
@@ -44,20 +78,19 @@ export function createGlossarySearch(
       [entry.term, entry.definition, entry.reference].join(' '),
     )} `,
   }));
-  const fuse = new Fuse(records, fuseOptions);
 
   return query => {
-    const foldedQuery = foldText(query);
-    if (foldedQuery === '') {
+    const name = foldName(query);
+    if (name === '') {
       return [];
     }
-    const words = foldedQuery.split(' ');
-    const termMatches = fuse.search(words.join('')).map(({ item }) => item);
-    const textMatches = records.filter(({ fullText }) =>
-      words.every(word => containsWord(fullText, word)),
-    );
-    return [...new Set([...termMatches, ...textMatches])].map(
-      ({ entry }) => entry,
-    );
+    const exactMatches = findExactNames(records, name);
+    const matches = [
+      ...(exactMatches.length > 0
+        ? exactMatches
+        : findSimilarNames(records, name)),
+      ...findInFullText(records, foldText(query)),
+    ];
+    return [...new Set(matches)].map(({ entry }) => entry);
   };
 }
