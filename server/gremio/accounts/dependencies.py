@@ -8,6 +8,7 @@ from fastapi.security import OAuth2PasswordBearer
 
 from gremio.accounts.errors import NotAuthenticatedError
 from gremio.accounts.login_sessions import authenticate
+from gremio.accounts.models import UserAccount
 from gremio.accounts.tokens import TokenClaims
 from gremio.database import DatabaseSession
 from gremio.settings import AppSettings
@@ -34,6 +35,13 @@ async def get_current_user_id(claims: CurrentClaims) -> UUID:
     return claims.user_id
 
 
+async def get_current_user(session: DatabaseSession, claims: CurrentClaims) -> UserAccount:
+    user = await session.get(UserAccount, claims.user_id)
+    if user is None:
+        raise NotAuthenticatedError
+    return user
+
+
 async def get_optional_user_id(
     session: DatabaseSession, settings: AppSettings, token: BearerToken
 ) -> UUID | None:
@@ -54,5 +62,6 @@ async def get_client_address(request: Request) -> str:
 
 
 CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+CurrentUser = Annotated[UserAccount, Depends(get_current_user)]
 OptionalUserId = Annotated[UUID | None, Depends(get_optional_user_id)]
 ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -46,9 +46,7 @@ async def rotate_tokens(
     A generation stays valid until its successor is used, so a client that lost the response
     can repeat the request. An older one can only be a copy, and ends the login session.
     """
-    login_session = await session.get(LoginSession, claims.login_session_id, with_for_update=True)
-    if login_session is None:
-        raise NotAuthenticatedError
+    login_session = await _lock_login_session(session, claims)
     if claims.refresh_generation < login_session.refresh_generation - 1:
         await session.delete(login_session)
         # The error would otherwise roll the deletion back.
@@ -57,6 +55,13 @@ async def rotate_tokens(
     login_session.refresh_generation = claims.refresh_generation + 1
     login_session.expires_at = datetime.now(UTC) + REFRESH_TOKEN_LIFETIME
     return issue_tokens(settings=settings, login_session=login_session)
+
+
+async def reissue_tokens(
+    *, session: AsyncSession, settings: Settings, claims: TokenClaims
+) -> TokenPair:
+    """Issue tokens of the current generation, so the client's stay valid if these are lost."""
+    return issue_tokens(settings=settings, login_session=await _lock_login_session(session, claims))
 
 
 async def end_login_session(*, session: AsyncSession, login_session_id: UUID) -> None:
@@ -72,3 +77,10 @@ async def end_other_login_sessions(
             col(LoginSession.id).is_distinct_from(current_login_session_id),
         )
     )
+
+
+async def _lock_login_session(session: AsyncSession, claims: TokenClaims) -> LoginSession:
+    login_session = await session.get(LoginSession, claims.login_session_id, with_for_update=True)
+    if login_session is None:
+        raise NotAuthenticatedError
+    return login_session
