@@ -28,6 +28,12 @@ class IncorrectPasswordError(InvalidInputError):
         super().__init__(FieldError(field=field, code="incorrect_password", message=message))
 
 
+class FirmBookingExistsError(DomainError):
+    status_code = 409
+    code = "firm_booking_exists"
+    message = "The account has a firm booking for an upcoming seminar. Cancel it first."
+
+
 class RateLimitedError(DomainError):
     status_code = 429
     code = "rate_limited"

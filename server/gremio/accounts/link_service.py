@@ -28,12 +28,12 @@ async def request_verification_mail(*, session: AsyncSession, user: UserAccount)
     session.add(OutboxEntry(kind=MailKind.EMAIL_VERIFICATION, user_id=user.id))
 
 
-async def verify_email(*, session: AsyncSession, token: str) -> UserAccount | None:
-    """Return the verified user, or None if `token` is not valid."""
+async def verify_email(*, session: AsyncSession, token: str) -> bool:
+    """Return whether `token` was valid."""
     user = await redeem_token(session=session, token=token, purpose=TokenPurpose.EMAIL_VERIFICATION)
     if user is not None:
         _mark_email_verified(user)
-    return user
+    return user is not None
 
 
 async def request_reset_mail(*, session: AsyncSession, email: str, client_address: str) -> None:
@@ -48,8 +48,8 @@ async def request_reset_mail(*, session: AsyncSession, email: str, client_addres
             session.add(OutboxEntry(kind=MailKind.PASSWORD_RESET, user_id=user_id))
 
 
-async def reset_password(*, session: AsyncSession, token: str, password: str) -> UserAccount | None:
-    """Return the user whose password was replaced, or None if `token` is not valid."""
+async def reset_password(*, session: AsyncSession, token: str, password: str) -> bool:
+    """Return whether `token` was valid."""
     user = await redeem_token(session=session, token=token, purpose=TokenPurpose.PASSWORD_RESET)
     if user is not None:
         await replace_password(
@@ -60,7 +60,7 @@ async def reset_password(*, session: AsyncSession, token: str, password: str) ->
         )
         # The link arrived by mail, which proves the address too.
         _mark_email_verified(user)
-    return user
+    return user is not None
 
 
 def _mark_email_verified(user: UserAccount) -> None:

@@ -1,8 +1,9 @@
 from fastapi import APIRouter
 
 from gremio.accounts import profile_service
-from gremio.accounts.dependencies import CurrentUser
-from gremio.accounts.schemas import Profile, ProfileUpdate
+from gremio.accounts.dependencies import CurrentUser, CurrentUserId
+from gremio.accounts.schemas import AccountDeletion, Profile, ProfileUpdate
+from gremio.bookings.writer_slots import WRITER_SLOT
 from gremio.database import DatabaseSession
 
 router = APIRouter(prefix="/me")
@@ -19,3 +20,11 @@ async def update_profile(
 ) -> Profile:
     await profile_service.update_profile(session=session, user=user, update=body)
     return Profile.model_validate(user)
+
+
+@router.delete("", status_code=204, dependencies=[WRITER_SLOT])
+async def delete_account(
+    session: DatabaseSession, user_id: CurrentUserId, body: AccountDeletion
+) -> None:
+    """An upcoming firm booking is a 409 with the code `firm_booking_exists`."""
+    await profile_service.delete_account(session=session, user_id=user_id, password=body.password)

@@ -14,7 +14,6 @@ from gremio.settings import Settings
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=30)
-_ALGORITHM = "HS256"
 
 TokenType = Literal["access", "refresh"]
 
@@ -36,7 +35,7 @@ def issue_tokens(*, settings: Settings, login_session: LoginSession) -> TokenPai
             "generation": login_session.refresh_generation,
             "exp": expires_at,
         }
-        return jwt.encode(payload, settings.jwt_secret.get_secret_value(), _ALGORITHM)
+        return jwt.encode(payload, _get_key(settings))
 
     return TokenPair(
         access_token=encode_token("access", datetime.now(UTC) + ACCESS_TOKEN_LIFETIME),
@@ -46,7 +45,7 @@ def issue_tokens(*, settings: Settings, login_session: LoginSession) -> TokenPai
 
 def decode_token(*, settings: Settings, token: str, expected_type: TokenType) -> TokenClaims:
     try:
-        payload = jwt.decode(token, settings.jwt_secret.get_secret_value(), [_ALGORITHM])
+        payload = jwt.decode(token, _get_key(settings))
     except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise NotAuthenticatedError from None
     if payload.get("type") != expected_type:
@@ -57,3 +56,7 @@ def decode_token(*, settings: Settings, token: str, expected_type: TokenType) ->
         refresh_generation=payload["generation"],
         expires_at=datetime.fromtimestamp(payload["exp"], UTC),
     )
+
+
+def _get_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), "HS256")

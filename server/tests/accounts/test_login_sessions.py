@@ -6,7 +6,13 @@ import pytest
 
 from gremio.accounts import tokens as token_module
 from tests.accounts.api import get_field_errors, get_profile, log_in, refresh_tokens
-from tests.accounts.builders import PASSWORD, build_auth_headers, create_tokens, create_user, sign_in
+from tests.accounts.builders import (
+    PASSWORD,
+    build_auth_headers,
+    create_tokens,
+    create_user,
+    sign_in,
+)
 
 NEW_PASSWORD = "battery staple 7"
 
