@@ -1,17 +1,25 @@
 import {
   DarkTheme,
   DefaultTheme,
+  type InitialState,
   NavigationContainer,
+  type NavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { type Ref, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 
 import { useTheme } from '../themes/theme';
+import type { StackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
 import { useDeepLinks } from './useDeepLinks';
 import { useSignInOnSessionEnd } from './useSignInOnSessionEnd';
 
-export function RootNavigator() {
+interface RootNavigatorProps {
+  ref?: Ref<NavigationContainerRef<StackParamList>>;
+  initialState?: InitialState;
+}
+
+export function RootNavigator(containerProps: RootNavigatorProps) {
   const { colors, isDark } = useTheme();
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(() => {
@@ -24,6 +32,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
+      {...containerProps}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
