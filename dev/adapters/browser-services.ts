@@ -1,4 +1,4 @@
-import { version } from '../../package.json';
+import { version } from '../../app.json';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { browserBackgroundFetch } from './browser-background-fetch';
 import { browserCalendar } from './browser-calendar';
