@@ -2,7 +2,10 @@
 
 from enum import StrEnum
 
-from sqlalchemy import Dialect, Text, TypeDecorator
+from sqlalchemy import Dialect, FetchedValue, Text, TypeDecorator
+
+# `sa_column_kwargs` of a column that a database default or a trigger fills.
+SET_BY_DATABASE = {"server_default": FetchedValue()}
 
 
 class TextEnum(TypeDecorator[StrEnum]):

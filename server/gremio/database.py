@@ -2,10 +2,10 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import NullPool, event, make_url
+from sqlalchemy import Executable, NullPool, event, make_url
 from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -49,6 +49,15 @@ async def begin_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
     async with AsyncSession(engine, expire_on_commit=False) as session:
         yield session
         await session.commit()
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: Executable, **parameters: object
+) -> list[dict[str, Any]]:
+    """Run a statement that returns columns, and skip the ORM's cost per row. Does not flush."""
+    result = await (await session.connection()).execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def get_constraint_name(error: DBAPIError) -> str | None:

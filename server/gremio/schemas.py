@@ -1,10 +1,11 @@
-"""The base class and the text types of request and response bodies."""
+"""The base class and the input types of request and response bodies."""
 
 import re
 import unicodedata
+from datetime import date
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, StringConstraints
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
@@ -31,12 +32,14 @@ def _reject_unstorable_characters(value: object) -> object:
     return value
 
 
-def _compose_characters(value: str) -> str:
-    return unicodedata.normalize("NFC", value)
+def _normalize_text(value: object) -> object:
+    value = _reject_unstorable_characters(value)
+    return unicodedata.normalize("NFC", value).strip() if isinstance(value, str) else value
 
 
 # Both types refuse what PostgreSQL cannot store. Limit them with `Field(max_length=...)`.
 VerbatimText = Annotated[str, BeforeValidator(_reject_unstorable_characters)]
-InputText = Annotated[
-    VerbatimText, StringConstraints(strip_whitespace=True), AfterValidator(_compose_characters)
-]
+InputText = Annotated[str, BeforeValidator(_normalize_text)]
+
+# Bounded, so that date arithmetic and time zone conversion cannot overflow.
+InputDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2999, 12, 31))]

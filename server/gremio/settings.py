@@ -50,6 +50,8 @@ class Settings(DatabaseSettings):
 
     apple_team_id: str | None = None
     android_certificate_fingerprints: list[str] = []
+    app_store_url: str | None = None
+    play_store_url: str | None = None
 
 
 async def get_settings(request: Request) -> Settings:

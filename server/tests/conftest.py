@@ -46,7 +46,8 @@ async def delete_all_rows(autocommit_connection):
     )
     # One statement, so foreign keys are checked at its end. Much faster than TRUNCATE.
     deletions = ", ".join(f'delete_{name} AS (DELETE FROM "{name}")' for (name,) in tables)
-    return lambda: autocommit_connection.execute(f"WITH {deletions} SELECT" if tables else "SELECT")
+    # Bookings go first, because deleting an account changes its bookings.
+    return lambda: autocommit_connection.execute(f"DELETE FROM booking; WITH {deletions} SELECT")
 
 
 @pytest.fixture

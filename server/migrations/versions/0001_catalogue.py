@@ -7,4 +7,4 @@ down_revision = None
 
 
 def upgrade() -> None:
-    run_sql_files(revision)
+    run_sql_files(revision, "search.sql", "tables.sql", "triggers.sql")

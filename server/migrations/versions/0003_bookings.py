@@ -7,4 +7,4 @@ down_revision = "0002_accounts"
 
 
 def upgrade() -> None:
-    run_sql_files(revision)
+    run_sql_files(revision, "tables.sql", "lock.sql", "status.sql", "seats.sql", "accounts.sql")

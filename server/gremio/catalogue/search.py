@@ -1,0 +1,124 @@
+"""Seminar search. Each combination of filters has one statement, built once and then reused."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from datetime import UTC, datetime, timedelta
+from functools import lru_cache
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Uuid, any_, bindparam, tuple_
+from sqlmodel import col, func, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from gremio.berlin_time import get_day_start
+from gremio.catalogue.models import Hotel, SearchDocument, Seminar, Topic, Venue
+from gremio.catalogue.queries import IS_UPCOMING, START_ORDER, AnySelect, select_seminar_summaries
+from gremio.catalogue.schemas import SeminarPage, SeminarSearch
+from gremio.database import fetch_rows
+from gremio.errors import FieldError, InvalidInputError
+
+PAGE_SIZE = 20
+
+_SURROUNDING_PUNCTUATION = ",.;:!?*()\"'„“”‚‘’«»"
+
+# Keyed by the name of the parameter that activates the filter.
+_FILTERS: dict[str, ColumnElement[bool]] = {
+    "topic_id": col(Seminar.topic_id) == bindparam("topic_id"),
+    "venue_ids": col(Seminar.hotel_id).in_(
+        select(Hotel.id).where(
+            col(Hotel.venue_id) == any_(bindparam("venue_ids", type_=ARRAY(Uuid)))
+        )
+    ),
+    "min_start": col(Seminar.start_at) >= bindparam("min_start"),
+    "max_start": col(Seminar.start_at) < bindparam("max_start"),
+    "format": col(Seminar.format) == bindparam("format"),
+    "cursor_start": tuple_(*START_ORDER)
+    > tuple_(
+        bindparam("cursor_start", type_=DateTime(timezone=True)),
+        bindparam("cursor_id", type_=Uuid),
+    ),
+}
+
+
+async def search_seminars(*, session: AsyncSession, search: SeminarSearch) -> SeminarPage:
+    parameters = _get_filter_parameters(search)
+    terms = {
+        f"term_{index}": word.strip(_SURROUNDING_PUNCTUATION)
+        for index, word in enumerate(search.q.split())
+    }
+    statement = _build_statement(tuple(parameters), tuple(terms))
+    rows = await fetch_rows(session, statement, **parameters, **terms)
+
+    next_cursor = None
+    if len(rows) > PAGE_SIZE:
+        rows = rows[:PAGE_SIZE]
+        next_cursor = _encode_cursor(rows[-1]["start_at"], rows[-1]["id"])
+    total_count = None
+    if not search.cursor:
+        total_count = rows[0]["total_count"] if rows else 0
+    return SeminarPage.model_validate(
+        {"items": rows, "next_cursor": next_cursor, "total_count": total_count}
+    )
+
+
+def _get_filter_parameters(search: SeminarSearch) -> dict[str, object]:
+    parameters: dict[str, object] = {
+        "topic_id": search.topic,
+        "venue_ids": search.venues,
+        "min_start": search.from_date and get_day_start(search.from_date),
+        "max_start": search.to_date and get_day_start(search.to_date + timedelta(days=1)),
+        "format": search.format,
+    }
+    if search.cursor:
+        parameters["cursor_start"], parameters["cursor_id"] = _decode_cursor(search.cursor)
+    return {name: value for name, value in parameters.items() if value}
+
+
+@lru_cache(maxsize=256)
+def _build_statement(filter_names: tuple[str, ...], term_names: tuple[str, ...]) -> AnySelect:
+    conditions = [
+        IS_UPCOMING,
+        *(condition for name, condition in _FILTERS.items() if name in filter_names),
+        *(_build_term_condition(name) for name in term_names),
+    ]
+    # The extra row shows whether another page follows.
+    statement = (
+        select_seminar_summaries().where(*conditions).order_by(*START_ORDER).limit(PAGE_SIZE + 1)
+    )
+    if "cursor_start" in filter_names:
+        return statement
+    total_count = select(func.count()).select_from(Seminar).where(*conditions).correlate(None)
+    return statement.add_columns(total_count.label("total_count"))
+
+
+def _build_term_condition(parameter_name: str) -> ColumnElement[bool]:
+    # As a subquery, the pattern is computed once instead of once per row.
+    pattern = func.build_search_pattern(bindparam(parameter_name))
+    text_pattern = select(pattern).scalar_subquery()
+    code_pattern = select(func.upper(pattern)).scalar_subquery()
+    return or_(
+        col(Seminar.search_document_id).in_(
+            select(SearchDocument.id).where(col(SearchDocument.search_text).like(text_pattern))
+        ),
+        col(Seminar.topic_id).in_(
+            select(Topic.id).where(col(Topic.search_text).like(text_pattern))
+        ),
+        col(Seminar.hotel_id).in_(
+            select(Hotel.id).join(Venue).where(col(Venue.search_text).like(text_pattern))
+        ),
+        col(Seminar.code).like(code_pattern),
+    )
+
+
+def _encode_cursor(start_at: datetime, seminar_id: UUID) -> str:
+    return urlsafe_b64encode(f"{start_at.isoformat()} {seminar_id.hex}".encode()).decode()
+
+
+def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+    try:
+        start_text, id_text = urlsafe_b64decode(cursor).decode().split(" ")
+        return datetime.fromisoformat(start_text).astimezone(UTC), UUID(id_text)
+    except (ValueError, OverflowError):
+        message = "cursor must be the nextCursor of a previous page"
+        raise InvalidInputError(
+            FieldError(field="cursor", code="invalid_cursor", message=message)
+        ) from None

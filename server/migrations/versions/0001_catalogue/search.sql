@@ -1,0 +1,34 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- Lower case, composed umlauts and plain dashes. lower() leaves umlauts alone in the C locale.
+CREATE FUNCTION fold_case(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN translate(lower(normalize(value)), 'ÄÖÜẞ‐‑‒–—−', 'äöüß------');
+
+CREATE FUNCTION expand_umlauts(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN replace(replace(replace(replace(value, 'ä', 'ae'), 'ö', 'oe'), 'ü', 'ue'), 'ß', 'ss');
+
+-- The distinct words of a text, each in both spellings without umlauts: "muenchen munchen".
+CREATE FUNCTION build_search_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (
+    SELECT string_agg(DISTINCT expand_umlauts(spelling), ' ')
+    FROM regexp_split_to_table(fold_case(value), '\s+') AS word,
+        unnest(ARRAY[word, translate(word, 'äöü', 'aou')]) AS spelling
+);
+
+-- The LIKE pattern that finds a term anywhere in a search text, also inside a compound.
+CREATE FUNCTION build_search_pattern(term text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN '%' || regexp_replace(expand_umlauts(fold_case(term)), '[\\%_]', '\\\&', 'g') || '%';
+
+-- The dates of one course share their title and content, so each distinct text is indexed and
+-- searched once. The id is the hash of that text; rows are immutable.
+CREATE TABLE search_document (
+    id uuid PRIMARY KEY,
+    search_text text NOT NULL
+);
+
+CREATE INDEX search_document_text_index ON search_document
+USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
