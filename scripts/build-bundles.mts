@@ -29,6 +29,7 @@ function buildBundle(platform: Platform, bundlePath: string): void {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
   );
 }
 
