@@ -6,7 +6,10 @@ from fastapi import FastAPI
 from gremio.bookings.writer_slots import create_writer_slots
 from gremio.database import create_engine
 from gremio.error_handlers import add_error_handlers
+from gremio.logs import add_log_filters
 from gremio.mail.sender import MailSender
+from gremio.realtime.listener import run_event_listener
+from gremio.realtime.sockets import SocketServer
 from gremio.routes import router
 from gremio.settings import Settings
 from gremio.weather.client import WeatherClient
@@ -19,10 +22,15 @@ def create_app(
     *, settings: Settings, mail_sender: MailSender, weather_client: WeatherClient
 ) -> FastAPI:
     engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
+    sockets = SocketServer(engine=engine, settings=settings)
 
     @asynccontextmanager
     async def manage_resources(_: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with run_event_listener(
+            database_url=settings.database_url, engine=engine, sockets=sockets
+        ):
+            yield
+        await sockets.shutdown()
         await engine.dispose()
 
     # The documentation pages load scripts from a CDN; the committed openapi.json replaces them.
@@ -33,5 +41,7 @@ def create_app(
     app.state.mail_sender = mail_sender
     app.state.weather_client = weather_client
     add_error_handlers(app)
+    add_log_filters()
     app.include_router(router)
+    app.mount("/socket.io", sockets.asgi_app)
     return app

@@ -29,7 +29,7 @@ class Settings(DatabaseSettings):
     public_base_url: BaseUrl
     media_directory: Path
     weather_api_url: BaseUrl | None = None
-    booking_queue_timeout_seconds: float = Field(default=5, gt=0)
+    booking_queue_timeout_seconds: float = Field(default=10, gt=0)
 
     provider_name: str
     provider_address: str
