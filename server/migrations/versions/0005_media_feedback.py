@@ -7,4 +7,4 @@ down_revision = "0004_watchlist_glossary"
 
 
 def upgrade() -> None:
-    run_sql_files(revision)
+    run_sql_files(revision, "tables.sql")
