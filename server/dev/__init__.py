@@ -1,0 +1,1 @@
+"""The development server: the real API with stand-ins and demo data."""

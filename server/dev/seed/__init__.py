@@ -1,0 +1,1 @@
+"""Fills an empty database with a fictional catalogue and the demo accounts."""
