@@ -1,0 +1,51 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import type { AxiosAdapter, AxiosInstance } from 'axios';
+import { io } from 'socket.io-client';
+
+import type { PlatformServices } from '../platform/platform-services';
+import { createHttpClient } from '../services/api/http-client';
+import {
+  createTokenStore,
+  type TokenStore,
+} from '../services/auth/token-store';
+import {
+  createRealtimeConnection,
+  type RealtimeConnection,
+  type SocketFactory,
+} from '../services/realtime/realtime-connection';
+import { signedOut } from './slices/session-slice';
+
+/** The `extra` argument of every thunk and listener. */
+export interface Dependencies {
+  services: PlatformServices;
+  httpClient: AxiosInstance;
+  tokenStore: TokenStore;
+  realtime: RealtimeConnection;
+}
+
+/** Replaces the network layer of axios and of socket.io. */
+export interface Transport {
+  httpAdapter?: AxiosAdapter;
+  createSocket?: SocketFactory;
+}
+
+export function createDependencies(
+  services: PlatformServices,
+  { httpAdapter, createSocket = io }: Transport,
+  dispatch: Dispatch,
+): Dependencies {
+  const { apiBaseUrl } = services.configuration;
+  const httpClient = createHttpClient(apiBaseUrl, httpAdapter);
+  const tokenStore = createTokenStore({
+    secureStorage: services.secureStorage,
+    httpClient,
+    onSessionExpired: () => dispatch(signedOut({ hasExpired: true })),
+  });
+  const realtime = createRealtimeConnection({
+    url: apiBaseUrl,
+    createSocket,
+    tokenStore,
+    dispatch,
+  });
+  return { services, httpClient, tokenStore, realtime };
+}

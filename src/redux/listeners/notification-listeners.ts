@@ -1,0 +1,5 @@
+import type { AppStartListening } from '../types';
+
+export function registerNotificationListeners(
+  _startListening: AppStartListening,
+): void {}

@@ -1,0 +1,30 @@
+import type { BaseQueryFn } from '@reduxjs/toolkit/query';
+import type { AxiosRequestConfig } from 'axios';
+
+import type { Dependencies } from '../../redux/dependencies';
+import { reachabilityObserved } from '../../redux/slices/connectivity-slice';
+import { type ApiError, isOfflineError, toApiError } from './api-error';
+import { sendAuthorizedRequest } from './http-client';
+
+export type ApiRequest = Pick<
+  AxiosRequestConfig,
+  'url' | 'method' | 'params' | 'data' | 'timeout'
+>;
+
+/** Sends a request through the store's HTTP client and records whether the server answered. */
+export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+  request,
+  { dispatch, extra },
+) => {
+  const { httpClient, tokenStore } = extra as Dependencies;
+  const result = await sendAuthorizedRequest(
+    httpClient,
+    tokenStore,
+    request,
+  ).then(
+    data => ({ data, error: undefined }),
+    error => ({ error: toApiError(error) }),
+  );
+  dispatch(reachabilityObserved(!isOfflineError(result.error)));
+  return result;
+};

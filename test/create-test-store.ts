@@ -1,0 +1,66 @@
+import { type AppStore, createStore } from '../src/redux/store';
+import { TOKENS_KEY } from '../src/services/auth/token-store';
+import {
+  buildProfile,
+  buildProvider,
+  buildSeminarPage,
+  buildTokens,
+} from './builders';
+import { createFakeServer } from './fakes/fake-server';
+import { createFakeServices, type FakeServices } from './fakes/fake-services';
+import { createFakeSocket } from './fakes/fake-socket';
+
+export interface TestStoreOptions {
+  isSignedIn?: boolean;
+  /** By route, such as `{ 'GET /bookings/mine': [booking] }`. */
+  replies?: Record<string, unknown>;
+  /** Pass the services of an earlier store to simulate a restart. */
+  services?: FakeServices;
+  isServerDown?: boolean;
+}
+
+const openStores: AppStore[] = [];
+
+afterEach(() => Promise.all(openStores.splice(0).map(store => store.close())));
+
+function buildDefaultReplies() {
+  return {
+    'HEAD /health': null,
+    'GET /topics': [],
+    'GET /venues': [],
+    'GET /provider': buildProvider(),
+    'GET /seminars': buildSeminarPage([]),
+    'GET /me': buildProfile(),
+    'GET /bookings/mine': [],
+    'GET /watchlist': [],
+    'GET /notifications': { items: [], cursor: 0 },
+    'POST /auth/login': () => buildTokens(),
+    'POST /auth/refresh': () => buildTokens(),
+    'POST /auth/logout': null,
+  };
+}
+
+/** Builds the real store on fake services, a scripted server and a scripted socket. */
+export async function createTestStore({
+  isSignedIn = false,
+  replies = {},
+  services = createFakeServices(),
+  isServerDown = false,
+}: TestStoreOptions = {}) {
+  const server = createFakeServer();
+  server.reply({ ...buildDefaultReplies(), ...replies });
+  server.setDown(isServerDown);
+  const socket = createFakeSocket();
+  if (isSignedIn) {
+    await services.secureStorage.setItem(
+      TOKENS_KEY,
+      JSON.stringify(buildTokens()),
+    );
+  }
+  const store = await createStore(services, {
+    httpAdapter: server.adapter,
+    createSocket: socket.createSocket,
+  });
+  openStores.push(store);
+  return { store, services, server, socket };
+}
