@@ -1,0 +1,18 @@
+<!--
+  From Android 12, allowBackup="false" no longer stops a device-to-device transfer.
+  The Keystore keys stay behind, so transferred data could not be decrypted.
+-->
+<data-extraction-rules>
+    <cloud-backup>
+        <exclude domain="root" />
+        <exclude domain="file" />
+        <exclude domain="database" />
+        <exclude domain="sharedpref" />
+    </cloud-backup>
+    <device-transfer>
+        <exclude domain="root" />
+        <exclude domain="file" />
+        <exclude domain="database" />
+        <exclude domain="sharedpref" />
+    </device-transfer>
+</data-extraction-rules>
