@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import type { Language } from '../../i18n/language';
+import { differsFromBerlinTime, toBerlinDate } from '../../utils/berlin-time';
+import { formatShortDateRange, formatTime } from '../../utils/date-format';
+import type { SeminarSummary } from '../api/types';
+
+type SeminarSchedule = Pick<
+  SeminarSummary,
+  'format' | 'city' | 'startAt' | 'endAt'
+>;
+
+/** Returns the city, or "Online". */
+export function formatLocation(seminar: SeminarSchedule, t: TFunction): string {
+  return seminar.format === 'inPerson' && seminar.city
+    ? seminar.city
+    : t('common.formats.online');
+}
+
+/** Appends "(German time)" to `text` when the phone is in another zone at `time`. */
+export function labelTimeZone(
+  text: string,
+  time: string,
+  t: TFunction,
+): string {
+  return differsFromBerlinTime(time)
+    ? t('common.germanTime', { time: text })
+    : text;
+}
+
+/** Formats as "Hamburg · 25–29 Jan", or as "Online · 16 Feb, 09:00" for a single day. */
+export function formatLocationAndDates(
+  seminar: SeminarSchedule,
+  language: Language,
+  t: TFunction,
+): string {
+  const { startAt, endAt } = seminar;
+  const text = `${formatLocation(seminar, t)} · ${formatShortDateRange(seminar, language)}`;
+  return toBerlinDate(startAt) === toBerlinDate(endAt)
+    ? labelTimeZone(`${text}, ${formatTime(startAt)}`, startAt, t)
+    : text;
+}
