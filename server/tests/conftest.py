@@ -3,9 +3,12 @@ from uuid import uuid4
 
 import asyncpg
 import httpx
+import hypothesis
 import pytest
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.mailbox import FakeMailSender
+from dev.weather import FakeWeatherClient
 from gremio.app import create_app
 from gremio.database import create_engine
 from migrations.databases import (
@@ -14,8 +17,18 @@ from migrations.databases import (
     replace_database_name,
     upgrade_database,
 )
+from tests.accounts.builders import create_user, sign_in
 from tests.support.servers import serve_app
 from tests.support.settings import build_settings
+
+# The same examples on every run, and no failure that depends on the speed of the machine.
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("seeded")
 
 
 @pytest.fixture(scope="session")
@@ -63,6 +76,14 @@ def sql(database_url, autocommit_connection):
     return autocommit_connection
 
 
+@pytest.fixture
+async def other_sql(database_url):
+    """A second asyncpg connection, for overlapping transactions."""
+    connection = await asyncpg.connect(database_url)
+    yield connection
+    await connection.close()
+
+
 @pytest.fixture(scope="session")
 async def shared_engine(migrated_database_url):
     engine = create_engine(migrated_database_url, pool_size=4)
@@ -88,12 +109,12 @@ def settings(database_url, tmp_path):
 
 @pytest.fixture
 def mail_sender():
-    return None
+    return FakeMailSender()
 
 
 @pytest.fixture
 def weather_client():
-    return None
+    return FakeWeatherClient()
 
 
 @pytest.fixture
@@ -115,3 +136,15 @@ async def server_url(app):
     """The app on a real port, with its lifespan running, for tests that open a socket."""
     async with serve_app(app) as url:
         yield url
+
+
+@pytest.fixture
+async def user(session):
+    return await create_user(session)
+
+
+@pytest.fixture
+async def user_client(client, session, settings, user):
+    """`client`, signed in as `user`."""
+    client.headers.update(await sign_in(session, settings, user))
+    return client
