@@ -2,6 +2,7 @@
 import postcodeData from '../../../data/postcodes.json';
 import type { Coordinates } from '../../platform/geolocation';
 
+export const postcodeLength = 5;
 const prefixLength = 3;
 const recordsByPrefix: Record<string, string> = postcodeData;
 
@@ -18,7 +19,7 @@ export interface PostcodeLocation extends Coordinates {
 export function findPostcodeLocation(
   postcode: string,
 ): PostcodeLocation | null {
-  if (!/^\d{5}$/.test(postcode)) {
+  if (postcode.length !== postcodeLength || /\D/.test(postcode)) {
     return null;
   }
   const records = recordsByPrefix[postcode.slice(0, prefixLength)];

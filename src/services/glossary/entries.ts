@@ -1,15 +1,9 @@
 import type { Language } from '../../i18n/language';
+import type { Schemas } from '../api/types';
 import { foldText } from './text-folding';
 
 /** The fields that the bundled terms share with the rows of `GET /glossary`. */
-export interface GlossaryRow {
-  id: string;
-  key: string | null;
-  language: Language;
-  term: string;
-  definition: string;
-  reference: string | null;
-}
+export type GlossaryRow = Omit<Schemas['GlossaryTermPublic'], 'updatedAt'>;
 
 /** A term as shown in one language. */
 export interface GlossaryEntry {
@@ -51,14 +45,18 @@ export interface GlossarySection {
   entries: GlossaryEntry[];
 }
 
-/** Groups sorted `entries` by initial. Ü counts as U, and a digit as "#". */
+/** Returns the letter that `entry` is filed under: U for Ü, and "#" for a digit. */
+export function getInitial(entry: GlossaryEntry): string {
+  return /^[a-z]/.exec(foldText(entry.term))?.[0].toUpperCase() ?? '#';
+}
+
+/** Keeps the order of `entries`. */
 export function groupByInitial(
   entries: readonly GlossaryEntry[],
 ): GlossarySection[] {
   const sectionsByLetter = new Map<string, GlossarySection>();
   for (const entry of entries) {
-    const letter =
-      /^[a-z]/.exec(foldText(entry.term))?.[0].toUpperCase() ?? '#';
+    const letter = getInitial(entry);
     const section = sectionsByLetter.get(letter) ?? { letter, entries: [] };
     section.entries.push(entry);
     sectionsByLetter.set(letter, section);
