@@ -7,4 +7,4 @@ down_revision = "0005_media_feedback"
 
 
 def upgrade() -> None:
-    run_sql_files(revision, "tables.sql")
+    run_sql_files(revision, "tables.sql", "triggers.sql")
