@@ -1,7 +1,8 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from gremio.accounts import profile_service
 from gremio.accounts.dependencies import CurrentUser, CurrentUserId
+from gremio.accounts.export import AccountExport, build_account_export
 from gremio.accounts.schemas import AccountDeletion, Profile, ProfileUpdate
 from gremio.bookings.writer_slots import WRITER_SLOT
 from gremio.database import DatabaseSession
@@ -28,3 +29,12 @@ async def delete_account(
 ) -> None:
     """An upcoming firm booking is a 409 with the code `firm_booking_exists`."""
     await profile_service.delete_account(session=session, user_id=user_id, password=body.password)
+
+
+@router.get("/export")
+async def export_account(
+    session: DatabaseSession, user: CurrentUser, response: Response
+) -> AccountExport:
+    response.headers["Content-Disposition"] = 'attachment; filename="gremio-export.json"'
+    response.headers["Cache-Control"] = "no-store"
+    return await build_account_export(session=session, user=user)

@@ -37,8 +37,7 @@ def build_owner_content(
     return MailContent(
         to=user.email,
         language=user.language,
-        wording=texts[kind]
-        | texts["cancellations"].get(booking.cancellation_reason, {}),
+        wording=texts[kind] | texts["cancellations"].get(booking.cancellation_reason, {}),
         placeholders={
             "title": seminar.title,
             "start": rows["start"],

@@ -58,7 +58,9 @@ class SmtpMailSender:
             code = error.recipients[0].code
             raise MailDeliveryError(f"The recipient was refused with SMTP code {code}") from None
         except SMTPDataError as error:
-            raise MailDeliveryError(f"The content was refused with SMTP code {error.code}") from None
+            raise MailDeliveryError(
+                f"The content was refused with SMTP code {error.code}"
+            ) from None
         except (ConnectionErrors, SMTPException, OSError) as error:
             cause_name = type(error.__context__ or error).__name__
             raise MailServerUnavailableError(f"The SMTP session failed: {cause_name}") from None

@@ -2,6 +2,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Uuid, any_, literal
 from sqlmodel import case, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -61,7 +62,7 @@ async def load_notification_events(
     *, session: AsyncSession, ids: Collection[UUID]
 ) -> list[tuple[UUID, NotificationPublic]]:
     """Return each notification with its recipient's id, oldest first."""
-    query = _NOTIFICATIONS.where(col(Notification.id).in_(ids))
+    query = _NOTIFICATIONS.where(col(Notification.id) == any_(literal(list(ids), ARRAY(Uuid))))
     rows = await fetch_rows(session, query.order_by(col(Notification.sequence_number)))
     return [(row["user_id"], _build_notification(row)) for row in rows]
 

@@ -17,7 +17,7 @@ from gremio.berlin_time import BERLIN
 from gremio.bookings.models import Booking, BookingStatus
 from gremio.bookings.service import lock_bookings
 from gremio.catalogue.models import Hotel, Seminar, SeminarFormat, Venue
-from gremio.catalogue.queries import HAS_NOT_STARTED, IS_UPCOMING, AnySelect
+from gremio.catalogue.queries import IS_UPCOMING, AnySelect
 from gremio.database import begin_session, fetch_rows
 from gremio.mail.models import MailKind, OutboxEntry
 from gremio.media.models import Media
@@ -160,7 +160,9 @@ async def _create_notifications(
     statement = (
         insert(Notification)
         .from_select(batch.selected_columns.keys(), batch, include_defaults=False)
-        .returning(col(Notification.user_id), col(Notification.booking_id), col(Notification.event_at))
+        .returning(
+            col(Notification.user_id), col(Notification.booking_id), col(Notification.event_at)
+        )
     )
     while True:
         async with begin_session(engine) as session:

@@ -15,6 +15,7 @@ from gremio.accounts.models import LoginSession
 from gremio.bookings.queries import list_bookings_with_owners
 from gremio.catalogue.service import list_seminar_summaries
 from gremio.database import begin_session
+from gremio.notifications.service import load_notification_events
 from gremio.realtime.sockets import SocketServer
 
 
@@ -35,6 +36,8 @@ async def dispatch_events(
         return
     if booking_ids := ids_by_kind["booking_updated"]:
         await _emit_bookings(engine, sockets, booking_ids)
+    if notification_ids := ids_by_kind["notification_created"]:
+        await _emit_notifications(engine, sockets, notification_ids)
 
 
 async def resync_sockets(*, engine: AsyncEngine, sockets: SocketServer) -> None:
@@ -57,3 +60,9 @@ async def _emit_bookings(engine: AsyncEngine, sockets: SocketServer, ids: set[UU
     async with begin_session(engine) as session:
         for user_id, booking in await list_bookings_with_owners(session=session, booking_ids=ids):
             await sockets.emit_to_user(user_id, "booking:updated", booking)
+
+
+async def _emit_notifications(engine: AsyncEngine, sockets: SocketServer, ids: set[UUID]) -> None:
+    async with begin_session(engine) as session:
+        for user_id, notification in await load_notification_events(session=session, ids=ids):
+            await sockets.emit_to_user(user_id, "notification:created", notification)
