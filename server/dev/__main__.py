@@ -4,17 +4,16 @@ import sys
 from typing import Annotated
 
 import typer
+import uvicorn
 
+from dev.app import create_dev_app
 from dev.database import DatabaseSetupError, prepare_database
 from dev.seed.demo import seed_if_empty
-from dev.server import run_server
 from dev.settings import DevelopmentSettings
 
 
 def start_development_server(
-    host: Annotated[str, typer.Option(help="This machine's LAN address, for a phone.")] = (
-        "127.0.0.1"
-    ),
+    host: Annotated[str, typer.Option(help="A LAN address lets a phone connect.")] = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
     seed: Annotated[bool, typer.Option(help="Fill an empty database with demo data.")] = True,
     auto_confirm: Annotated[
@@ -28,16 +27,14 @@ def start_development_server(
         public_base_url=os.environ.get("PUBLIC_BASE_URL") or f"http://{public_host}:{port}"
     )
 
-    async def prepare_and_run() -> None:
-        await prepare_database(settings.database_url, reset=reset)
-        if seed:
-            await seed_if_empty(settings)
-        await run_server(settings=settings, host=host, port=port, auto_confirm=auto_confirm)
-
     try:
-        asyncio.run(prepare_and_run())
+        asyncio.run(prepare_database(settings.database_url, reset=reset))
     except DatabaseSetupError as error:
         sys.exit(str(error))
+    if seed:
+        asyncio.run(seed_if_empty(settings))
+    app = create_dev_app(settings=settings, auto_confirm=auto_confirm)
+    uvicorn.run(app, host=host, port=port, timeout_graceful_shutdown=1)
 
 
 typer.run(start_development_server)
