@@ -46,8 +46,9 @@ def _decode_photo(*, filename: str, content: bytes) -> tuple[Image.Image, bytes 
                 raise Image.DecompressionBombError
             # A CMYK or greyscale profile does not describe the converted pixels.
             icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
-            image.thumbnail((PHOTO_MAX_EDGE, PHOTO_MAX_EDGE))
-            upright = ImageOps.exif_transpose(image).convert("RGBA")
+            pixels = _reduce_bit_depth(image)
+            pixels.thumbnail((PHOTO_MAX_EDGE, PHOTO_MAX_EDGE))
+            upright = ImageOps.exif_transpose(pixels).convert("RGBA")
     except Image.DecompressionBombError:
         raise MediaTooLargeError(
             f"{filename} has more than {MAX_PIXEL_COUNT // 10**6} megapixels."
@@ -61,6 +62,11 @@ def _decode_photo(*, filename: str, content: bytes) -> tuple[Image.Image, bytes 
     photo = Image.new("RGB", upright.size, "white")
     photo.paste(upright, mask=upright)
     return photo, icc_profile
+
+
+def _reduce_bit_depth(image: Image.Image) -> Image.Image:
+    """Scale a 16-bit greyscale scan to 8 bits. `convert` alone would clip it to white."""
+    return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
 
 
 def _encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:

@@ -1,3 +1,4 @@
+import unicodedata
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -21,9 +22,13 @@ async def list_participants(
             Booking.status == BookingStatus.BOOKED,
             col(UserAccount.profile_unlocked),
         )
-        .order_by(UserAccount.last_name, UserAccount.first_name, col(UserAccount.id))
     )
-    users = result.all()
+    users = sorted(result, key=_build_sort_key)
     if user_id not in {user.id for user in users}:
         raise ParticipantsForbiddenError
     return [Participant.model_validate(user) for user in users if user.id != user_id]
+
+
+def _build_sort_key(user: UserAccount) -> str:
+    # Decomposing sorts "Özdemir" under O, whatever the collation of the database.
+    return unicodedata.normalize("NFKD", f"{user.last_name} {user.first_name}").casefold()

@@ -1,14 +1,15 @@
--- An external URL, which the API passes on, or the name of a file in MEDIA_DIRECTORY, which it signs.
-CREATE DOMAIN media_location AS text
-CHECK (VALUE ~ '^https?://.' OR VALUE ~ '^[A-Za-z0-9_-]{1,100}\.(jpg|pdf)$');
+-- The API passes on an external URL, and signs the name of a file in MEDIA_DIRECTORY.
+CREATE FUNCTION is_media_location(value text) RETURNS boolean
+LANGUAGE sql IMMUTABLE
+RETURN value ~ '^https?://.' OR value ~ '^[A-Za-z0-9_-]{1,100}\.(jpg|pdf)$';
 
 CREATE TABLE media (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     seminar_id uuid NOT NULL REFERENCES seminar ON DELETE CASCADE,
     kind text NOT NULL CHECK (kind IN ('photo', 'flipchart')),
     title text,
-    url media_location NOT NULL,
-    thumb_url media_location,
+    url text NOT NULL CHECK (is_media_location(url)),
+    thumb_url text CHECK (is_media_location(thumb_url)),
     -- clock_timestamp() keeps the order of rows that one transaction inserts.
     published_at timestamptz NOT NULL DEFAULT clock_timestamp(),
     UNIQUE (seminar_id, url)
