@@ -19,7 +19,7 @@ export type StackParamList = {
   SeminarDetail: { seminarId: string } | { code: string };
   PhotoViewer: { seminarId: string; mediaId: string };
   PdfViewer: { title: string; fileUri: string };
-  SignIn: undefined;
+  SignIn: { email?: string; hasSessionExpired?: boolean } | undefined;
   Register: undefined;
   ResetPassword: { email?: string } | undefined;
   Profile: undefined;

@@ -23,6 +23,8 @@ export const authApi = api.injectEndpoints({
     ),
     resendVerification: build.mutation<void, void>({
       query: () => ({ method: 'POST', url: '/auth/resend-verification' }),
+      // The address may have been confirmed on another device in the meantime.
+      invalidatesTags: ['Profile'],
     }),
   }),
 });

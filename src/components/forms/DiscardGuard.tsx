@@ -1,0 +1,53 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-final-form';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+
+import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
+
+interface DiscardGuardProps {
+  /** Handles going back instead, for a form with steps. */
+  onBack?: () => void;
+}
+
+/** Asks before the screen is left with unsent changes in the surrounding form. */
+export function DiscardGuard({ onBack }: DiscardGuardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { values, initialValues, submitSucceeded } = useFormState({
+    subscription: { values: true, initialValues: true, submitSucceeded: true },
+  });
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  // final-form's `dirty` ignores the fields of steps that are not mounted.
+  const hasChanges = !shallowEqual(values, initialValues);
+
+  usePreventRemove(hasChanges && !submitSucceeded, ({ data: { action } }) => {
+    if (onBack && ['GO_BACK', 'POP'].includes(action.type)) {
+      onBack();
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  return (
+    <ConfirmationSheet
+      isVisible={blockedAction !== undefined && !isConfirmed}
+      title={t('profile.discard.title')}
+      message={t('profile.discard.message')}
+      confirmLabel={t('profile.discard.confirm')}
+      dismissLabel={t('profile.discard.dismiss')}
+      onConfirm={() => setIsConfirmed(true)}
+      onDismiss={() => setBlockedAction(undefined)}
+      // Removing a screen that still presents a modal leaves the modal behind on iOS.
+      onHidden={() =>
+        isConfirmed && blockedAction && navigation.dispatch(blockedAction)
+      }
+    />
+  );
+}
