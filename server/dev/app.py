@@ -10,6 +10,7 @@ from dev.mailbox import FakeMailSender, create_mailbox_router
 from dev.scheduler import PeriodicTask, run_periodic_tasks
 from dev.weather import FakeWeatherClient
 from gremio.app import create_app
+from gremio.jobs import JOBS, JobContext
 from gremio.settings import Settings
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -21,7 +22,8 @@ def create_dev_app(*, settings: Settings, auto_confirm: bool) -> ASGIApp:
     app.include_router(create_mailbox_router(mail_sender))
 
     engine = app.state.engine
-    tasks: list[PeriodicTask] = []
+    context = JobContext(engine, settings, mail_sender, weather_client)
+    tasks: list[PeriodicTask] = [partial(job.run, context) for job in JOBS]
     if auto_confirm:
         tasks.append(partial(confirm_new_bookings, engine=engine, since=datetime.now(UTC)))
     # FastAPI nests the lifespan of an included router inside that of the app.
