@@ -4,6 +4,7 @@ import { existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import packageManifest from '../package.json';
+import projectConfig from '../react-native.config.js';
 import {
   PLATFORMS,
   runReactNative,
@@ -11,12 +12,6 @@ import {
 } from './react-native-cli.mts';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
-
-// react-native.config.js excludes these on purpose.
-const EXCLUDED_PACKAGES: Record<Platform, string[]> = {
-  android: [],
-  ios: ['react-native-vision-camera-barcode-scanner'],
-};
 
 interface AutolinkingConfig {
   project: Partial<Record<Platform, object | null>>;
@@ -26,12 +21,15 @@ interface AutolinkingConfig {
   >;
 }
 
+// react-native.config.js excludes a package by setting its platform to null.
+const overrides: AutolinkingConfig['dependencies'] = projectConfig.dependencies;
+
 function listNativePackages(platform: Platform): string[] {
   return Object.keys(packageManifest.dependencies).filter(
     name =>
       existsSync(path.join('node_modules', name, 'android')) &&
       name !== 'react-native' &&
-      !EXCLUDED_PACKAGES[platform].includes(name),
+      overrides[name]?.platforms[platform] !== null,
   );
 }
 
