@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Coroutine
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -44,11 +44,13 @@ async def advance_bookings(context: JobContext) -> None:
 
 
 async def announce_starts(context: JobContext) -> None:
-    await create_start_reminders(engine=context.engine)
+    await create_start_reminders(engine=context.engine, now=datetime.now(UTC))
 
 
 async def announce_weather(context: JobContext) -> None:
-    await create_weather_notes(engine=context.engine, weather_client=context.weather_client)
+    await create_weather_notes(
+        engine=context.engine, weather_client=context.weather_client, now=datetime.now(UTC)
+    )
 
 
 async def announce_media(context: JobContext) -> None:

@@ -67,12 +67,14 @@ async def log_in_user(
         .join(UserAccount)
         .where(func.lower(UserAccount.email) == credentials.email)
     )
+    # The hash is part of the subject, so that resetting the password lifts a block.
+    account = f"{credentials.email} {user_password.password_hash if user_password else ''}"
     # In this order, attempts that one address makes beyond its own limit do not count against
     # the account, so a single address cannot lock the owner out.
     subjects = {
-        LOGIN_FAILURES_PER_EMAIL_AND_ADDRESS: f"{credentials.email} {client_address}",
+        LOGIN_FAILURES_PER_EMAIL_AND_ADDRESS: f"{account} {client_address}",
         LOGIN_FAILURES_PER_ADDRESS: client_address,
-        LOGIN_FAILURES_PER_EMAIL: credentials.email,
+        LOGIN_FAILURES_PER_EMAIL: account,
     }
     for limit, subject in subjects.items():
         await enforce_rate_limit(session=session, limit=limit, subject=subject)

@@ -1,12 +1,11 @@
 """What the mails about a booking say, to its owner and to the provider."""
 
-from datetime import datetime
 from typing import Any, NamedTuple
 
 from gremio.accounts.models import UserAccount
-from gremio.berlin_time import BERLIN
 from gremio.bookings.models import Booking, BookingStatus
 from gremio.catalogue.models import Hotel, Seminar
+from gremio.formatting import format_price, format_time
 from gremio.localization import Language
 from gremio.mail.models import MailKind
 from gremio.mail.rendering import FactTable, MailContent, load_mail_texts
@@ -28,11 +27,11 @@ def build_owner_content(
 ) -> MailContent:
     booking, seminar, _, _ = facts
     texts = load_mail_texts(user.language)
-    rows = _describe_seminar(facts, texts)
+    rows = _describe_seminar(facts, user.language)
     if booking.status is BookingStatus.BOOKED:
         rows["online_link"] = seminar.online_link
     if kind in _KINDS_WITH_TERMS:
-        rows |= _describe_order(facts, texts)
+        rows |= _describe_order(facts, user.language)
     is_german = user.language is Language.GERMAN
     return MailContent(
         to=user.email,
@@ -62,7 +61,11 @@ def build_provider_content(
         "cancellation_reason": texts["cancellation_reasons"].get(booking.cancellation_reason),
         "booking_id": str(booking.id),
     }
-    seminar_rows = _describe_seminar(facts, texts) | _describe_order(facts, texts) | booking_rows
+    seminar_rows = (
+        _describe_seminar(facts, _PROVIDER_LANGUAGE)
+        | _describe_order(facts, _PROVIDER_LANGUAGE)
+        | booking_rows
+    )
     tables = [FactTable(seminar.title, seminar_rows)]
     if user is not None:
         tables.append(FactTable(name, _describe_participant(user, booking, texts)))
@@ -75,21 +78,24 @@ def build_provider_content(
     )
 
 
-def _describe_seminar(facts: BookingFacts, texts: dict[str, Any]) -> dict[str, str | None]:
+def _describe_seminar(facts: BookingFacts, language: Language) -> dict[str, str | None]:
     _, seminar, hotel, _ = facts
     return {
         "code": seminar.code,
-        "start": _format_time(seminar.start_at, texts),
-        "end": _format_time(seminar.end_at, texts),
-        "location": f"{hotel.name}\n{hotel.address}" if hotel else texts["online"],
+        "start": format_time(seminar.start_at, language),
+        "end": format_time(seminar.end_at, language),
+        "location": f"{hotel.name}\n{hotel.address}"
+        if hotel
+        else load_mail_texts(language)["online"],
     }
 
 
-def _describe_order(facts: BookingFacts, texts: dict[str, Any]) -> dict[str, str | None]:
+def _describe_order(facts: BookingFacts, language: Language) -> dict[str, str | None]:
     booking, seminar, hotel, _ = facts
+    texts = load_mail_texts(language)
     stay = "early" if booking.arrive_prev_day else "regular"
     return {
-        "price": _format_price(seminar.price_cents, texts),
+        "price": format_price(seminar.price_cents, language),
         "stay": texts["stays"][stay if booking.needs_hotel else "none"] if hotel else None,
         "note": booking.note,
     }
@@ -109,21 +115,3 @@ def _describe_participant(
         rows["room"] = f"{texts['rooms'][user.hotel_room]}, {smoking}"
         rows["hotel_notes"] = user.hotel_notes
     return rows
-
-
-def _format_time(instant: datetime, texts: dict[str, Any]) -> str:
-    local_time = instant.astimezone(BERLIN)
-    pattern: str = texts["time_pattern"]
-    return pattern.format(
-        weekday=texts["weekdays"][local_time.weekday()],
-        month=texts["months"][local_time.month - 1],
-        time=local_time,
-    )
-
-
-def _format_price(price_cents: int | None, texts: dict[str, Any]) -> str:
-    price: dict[str, str] = texts["price"]
-    if price_cents is None:
-        return price["on_request"]
-    euros, cents = divmod(price_cents, 100)
-    return price["pattern"].format(euros=f"{euros:,}".replace(",", price["separator"]), cents=cents)

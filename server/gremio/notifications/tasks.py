@@ -6,18 +6,18 @@ Each task asks what is due now and has not been announced, so it is safe to run 
 from contextlib import suppress
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, DateTime, insert, literal, select
+from sqlalchemy import ColumnElement, insert, literal, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlalchemy.orm import Mapped
 from sqlmodel import and_, col, delete, exists, func, or_
 
 from gremio.accounts.models import UserAccount
-from gremio.berlin_time import BERLIN
+from gremio.berlin_time import BERLIN, get_day_start
 from gremio.bookings.models import Booking, BookingStatus
 from gremio.bookings.service import lock_bookings
 from gremio.catalogue.models import Hotel, Seminar, SeminarFormat, Venue
-from gremio.catalogue.queries import IS_UPCOMING, AnySelect
+from gremio.catalogue.queries import IS_NOT_CANCELLED, AnySelect
 from gremio.database import begin_session, fetch_rows
 from gremio.mail.models import MailKind, OutboxEntry
 from gremio.media.models import Media
@@ -33,15 +33,15 @@ MAX_MEDIA_AGE = timedelta(days=30)
 NOTIFICATION_RETENTION = timedelta(days=180)
 
 
-async def create_start_reminders(*, engine: AsyncEngine) -> None:
-    start_day = func.date_trunc("day", Seminar.start_at, BERLIN.key, type_=DateTime(timezone=True))
+async def create_start_reminders(*, engine: AsyncEngine, now: datetime) -> None:
+    tomorrow = now.astimezone(BERLIN).date() + timedelta(days=1)
     conditions = {
-        # From midnight on, "tomorrow" would be wrong.
         NotificationKind.STARTS_TOMORROW: and_(
-            _match_start_within(timedelta(hours=24)), func.now() < start_day
+            _match_start_within(now, timedelta(hours=24)),
+            Seminar.start_at >= get_day_start(tomorrow),
         ),
         NotificationKind.STARTS_SOON: and_(
-            _match_start_within(timedelta(minutes=15)), Seminar.format == SeminarFormat.ONLINE
+            _match_start_within(now, timedelta(minutes=15)), Seminar.format == SeminarFormat.ONLINE
         ),
     }
     for kind, condition in conditions.items():
@@ -51,9 +51,11 @@ async def create_start_reminders(*, engine: AsyncEngine) -> None:
         await _create_notifications(engine, due_bookings, mail_kind=MailKind(kind))
 
 
-async def create_weather_notes(*, engine: AsyncEngine, weather_client: WeatherClient) -> None:
+async def create_weather_notes(
+    *, engine: AsyncEngine, weather_client: WeatherClient, now: datetime
+) -> None:
     due_bookings = _select_unannounced_starts(NotificationKind.WEATHER).where(
-        _match_start_within(timedelta(hours=48)), col(UserAccount.notify_weather)
+        _match_start_within(now, timedelta(hours=48)), col(UserAccount.notify_weather)
     )
     due_locations = (
         due_bookings.with_only_columns(
@@ -108,8 +110,8 @@ async def delete_old_notifications(*, engine: AsyncEngine) -> None:
         await session.exec(delete(Notification).where(is_old))
 
 
-def _match_start_within(duration: timedelta) -> ColumnElement[bool]:
-    return and_(IS_UPCOMING, Seminar.start_at <= func.now() + duration)
+def _match_start_within(now: datetime, duration: timedelta) -> ColumnElement[bool]:
+    return and_(IS_NOT_CANCELLED, Seminar.start_at > now, Seminar.start_at <= now + duration)
 
 
 def _select_unannounced_starts(kind: NotificationKind) -> AnySelect:

@@ -1,18 +1,9 @@
-from datetime import UTC, datetime, timedelta
-
-from tests.bookings.builders import create_booking
-from tests.catalogue.builders import create_seminar
+from datetime import timedelta
 
 
 async def clear_announcements(sql):
     """Delete the notifications and mail that arranging a test has caused."""
     await sql.execute("DELETE FROM notification; DELETE FROM mail_outbox")
-
-
-async def create_booking_starting_in(session, duration, *, user=None, status="booked", **overrides):
-    start_at = datetime.now(UTC) + duration
-    seminar = await create_seminar(session, start_at=start_at, **overrides)
-    return await create_booking(session, user=user, seminar=seminar, status=status)
 
 
 async def move_seminar(sql, seminar_id, offset=timedelta(weeks=1)):

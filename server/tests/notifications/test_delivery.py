@@ -1,6 +1,6 @@
 import pytest
 
-from tests.accounts.builders import create_tokens, create_user, sign_in
+from tests.accounts.builders import create_tokens
 from tests.bookings.builders import create_booking
 from tests.catalogue.builders import create_seminar
 from tests.notifications.builders import set_status
@@ -8,16 +8,9 @@ from tests.support.sockets import connect_socket
 
 
 @pytest.fixture
-async def user(session):
-    return await create_user(session)
-
-
-@pytest.fixture
-async def get_page(client, session, settings, user):
-    headers = await sign_in(session, settings, user)
-
+def get_page(user_client):
     async def get_page(**params):
-        return (await client.get("/notifications", params=params, headers=headers)).json()
+        return (await user_client.get("/notifications", params=params)).json()
 
     return get_page
 

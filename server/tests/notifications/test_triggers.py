@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.accounts.builders import create_user, sign_in
+from tests.accounts.builders import create_user
 from tests.bookings.builders import create_booking
 from tests.catalogue.builders import create_hotel, create_past_seminar, create_seminar
 from tests.notifications.builders import (
@@ -111,12 +111,10 @@ async def test_cancelling_a_seminar_gives_booked_reserved_and_waiting_users_one_
         assert sorted(map(tuple, rows)) == expected_rows
 
 
-async def test_own_cancellation_gives_a_mail_and_no_notification(client, session, settings, sql):
-    user = await create_user(session)
+async def test_own_cancellation_gives_a_mail_and_no_notification(user_client, session, sql, user):
     booking = await create_booking(session, user=user)
-    headers = await sign_in(session, settings, user)
 
-    await client.post(f"/bookings/{booking.id}/cancel", headers=headers)
+    await user_client.post(f"/bookings/{booking.id}/cancel")
 
     assert await list_notification_kinds(sql) == []
     assert await list_queued_mail_kinds(sql) == ["bookingCancelled"]

@@ -1,0 +1,3 @@
+from tests.mail.fixtures import smtp_server
+
+__all__ = ["smtp_server"]
