@@ -45,9 +45,10 @@ async def publish_media(
 
     A flipchart without `title` is named after `filename`.
     """
+    # Decoding can take seconds, so it runs before the session takes a connection from the pool.
+    file = await asyncio.to_thread(process_file, filename=filename, content=content)
     if await session.get(Seminar, seminar_id) is None:
         raise SeminarNotFoundError
-    file = await asyncio.to_thread(process_file, filename=filename, content=content)
 
     stem = hashlib.sha256(seminar_id.bytes + content).hexdigest()[:32]
     file_name, thumbnail_name = f"{stem}{file.suffix}", None
