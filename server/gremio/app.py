@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from gremio.bookings.writer_slots import create_writer_slots
 from gremio.database import create_engine
@@ -10,7 +11,7 @@ from gremio.logs import add_log_filters
 from gremio.mail.sender import MailSender
 from gremio.realtime.listener import run_event_listener
 from gremio.realtime.sockets import SocketServer
-from gremio.routes import router
+from gremio.routes import add_routes
 from gremio.settings import Settings
 from gremio.weather.client import WeatherClient
 
@@ -34,14 +35,15 @@ def create_app(
         await engine.dispose()
 
     # The documentation pages load scripts from a CDN; the committed openapi.json replaces them.
-    app = FastAPI(lifespan=manage_resources, max_body_size=MAX_BODY_BYTES, openapi_url=None)
+    app = FastAPI(lifespan=manage_resources, openapi_url=None)
     app.state.settings = settings
     app.state.engine = engine
     app.state.writer_slots = create_writer_slots(settings)
     app.state.mail_sender = mail_sender
     app.state.weather_client = weather_client
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     add_error_handlers(app)
     add_log_filters()
-    app.include_router(router)
+    add_routes(app)
     app.mount("/socket.io", sockets.asgi_app)
     return app

@@ -6,14 +6,14 @@ from typing import Any
 
 from fastapi import FastAPI
 
-from gremio.routes import router
+from gremio.routes import add_routes
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
 
 def build_openapi_document() -> dict[str, Any]:
     app = FastAPI(title="Gremio API", version="1.0.0")
-    app.include_router(router)
+    add_routes(app)
     return app.openapi()
 
 

@@ -1,6 +1,3 @@
-import os
-from uuid import uuid4
-
 import asyncpg
 import httpx
 import hypothesis
@@ -11,13 +8,8 @@ from dev.mailbox import FakeMailSender
 from dev.weather import FakeWeatherClient
 from gremio.app import create_app
 from gremio.database import create_engine
-from migrations.databases import (
-    create_database_if_missing,
-    drop_database,
-    replace_database_name,
-    upgrade_database,
-)
 from tests.accounts.builders import create_user, sign_in
+from tests.support.databases import create_temporary_database
 from tests.support.servers import serve_app
 from tests.support.settings import build_settings
 
@@ -33,15 +25,8 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 async def migrated_database_url():
-    """A database for this run alone, on the server that DATABASE_URL names."""
-    server_url = os.environ.get("DATABASE_URL", "postgresql:///postgres")
-    url = replace_database_name(server_url, f"gremio_test_{uuid4().hex[:12]}")
-    await create_database_if_missing(url)
-    try:
-        await upgrade_database(url)
+    async with create_temporary_database() as url:
         yield url
-    finally:
-        await drop_database(url)
 
 
 @pytest.fixture(scope="session")

@@ -5,7 +5,8 @@ from datetime import UTC, datetime, timedelta
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Uuid, any_, bindparam, tuple_
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Uuid, any_, bindparam, literal_column, tuple_
+from sqlalchemy import select as select_columns
 from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -80,14 +81,28 @@ def _build_statement(filter_names: tuple[str, ...], term_names: tuple[str, ...])
         *(condition for name, condition in _FILTERS.items() if name in filter_names),
         *(_build_term_condition(name) for name in term_names),
     ]
-    # The extra row shows whether another page follows.
-    statement = (
-        select_seminar_summaries().where(*conditions).order_by(*START_ORDER).limit(PAGE_SIZE + 1)
+    matches = select_columns(col(Seminar.id)).where(*conditions)
+    if "cursor_start" not in filter_names:
+        # Testing terms is costly enough that one pass for page and count beats a second scan.
+        total_count = (
+            func.count().over()
+            if term_names
+            else select(func.count())
+            .select_from(Seminar)
+            .where(*conditions)
+            .correlate(None)
+            .scalar_subquery()
+        )
+        matches = matches.add_columns(total_count.label("total_count"))
+    # The page is chosen from an index alone, and only its rows are joined. One extra row shows
+    # whether another page follows; a literal limit lets PostgreSQL reuse the plan.
+    page = matches.order_by(*START_ORDER).limit(literal_column(str(PAGE_SIZE + 1))).subquery()
+    return (
+        select_seminar_summaries()
+        .add_columns(*(column for column in page.c if column is not page.c.id))
+        .join_from(Seminar, page, page.c.id == Seminar.id)
+        .order_by(*START_ORDER)
     )
-    if "cursor_start" in filter_names:
-        return statement
-    total_count = select(func.count()).select_from(Seminar).where(*conditions).correlate(None)
-    return statement.add_columns(total_count.label("total_count"))
 
 
 def _build_term_condition(parameter_name: str) -> ColumnElement[bool]:

@@ -51,7 +51,10 @@ CREATE TABLE seminar (
     CONSTRAINT seminar_ends_after_start CHECK (end_at > start_at),
     CONSTRAINT seminar_has_hotel_if_in_person CHECK ((format = 'inPerson') = (hotel_id IS NOT NULL)),
     CONSTRAINT seminar_within_capacity CHECK (booked_count BETWEEN 0 AND capacity)
-);
+)
+-- Each booking updates a seminar row. Free space on the page keeps that update out of the indexes,
+-- and an early vacuum keeps index-only scans from visiting the table.
+WITH (fillfactor = 85, autovacuum_vacuum_scale_factor = 0.01);
 
 -- Search counts its matches from these indexes alone, so they include the filter columns.
 CREATE INDEX seminar_start_index ON seminar (start_at, id)
