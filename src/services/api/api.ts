@@ -24,6 +24,8 @@ export const api = createApi({
     'PublicCache',
     'AccountCache',
     'Bookings',
+    'Media',
+    'Participants',
     'Profile',
     'Search',
     'Seminar',
