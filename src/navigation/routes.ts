@@ -9,7 +9,13 @@ export type TabParamList = {
   Search: undefined;
   Map: undefined;
   Watchlist: undefined;
-  MySeminars: { segment?: 'reserved' | 'booked' | 'completed' } | undefined;
+  MySeminars:
+    | {
+        segment?: 'reserved' | 'booked' | 'completed';
+        /** The row to scroll to. */
+        bookingId?: string;
+      }
+    | undefined;
   More: undefined;
 };
 
@@ -18,7 +24,16 @@ export type StackParamList = {
   Scanner: undefined;
   SeminarDetail: { seminarId: string } | { code: string };
   PhotoViewer: { seminarId: string; mediaId: string };
-  PdfViewer: { title: string; fileUri: string };
+  PdfViewer: {
+    title: string;
+    fileName: string;
+    source:
+      | { seminarId: string; mediaId: string }
+      | {
+          bookingId: string;
+          documentKind: 'resolution' | 'employerNotice' | 'certificate';
+        };
+  };
   SignIn: { email?: string; hasSessionExpired?: boolean } | undefined;
   Register: undefined;
   ResetPassword: { email?: string } | undefined;

@@ -1,3 +1,55 @@
-export function PhotoViewerScreen() {
-  return null;
+import Images from 'lucide-react-native/icons/images';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { EmptyState } from '../../components/states/EmptyState';
+import { ErrorState } from '../../components/states/ErrorState';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useGetMediaQuery } from '../../services/api/attendance-api';
+import { getErrorText } from '../../services/api/error-text';
+import { PhotoPager } from './PhotoPager';
+
+export function PhotoViewerScreen({ route }: StackScreenProps<'PhotoViewer'>) {
+  const { t } = useTranslation();
+  const { seminarId, mediaId } = route.params;
+  // The refetch on mount renews signed URLs that expired while the page was open.
+  const { currentData, error, refetch } = useGetMediaQuery(seminarId);
+  const photos = currentData?.filter(({ kind }) => kind === 'photo');
+
+  if (photos?.length) {
+    return (
+      <Screen>
+        <PhotoPager photos={photos} initialId={mediaId} onRenewUrls={refetch} />
+      </Screen>
+    );
+  }
+
+  function renderPlaceholder() {
+    if (photos) {
+      return (
+        <EmptyState
+          icon={Images}
+          title={t('media.photos.title')}
+          message={t('media.empty')}
+        />
+      );
+    }
+    return error ? (
+      <ErrorState message={getErrorText(error, t)} onRetry={refetch} />
+    ) : (
+      <Skeleton>
+        <SkeletonBlock height={280} />
+      </Skeleton>
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('media.photos.title')} />
+      <ScreenScrollView>{renderPlaceholder()}</ScreenScrollView>
+    </Screen>
+  );
 }

@@ -29,6 +29,7 @@ export const api = createApi({
     'Profile',
     'Search',
     'Seminar',
+    'Weather',
   ],
   // Cached data shows at once, and is revalidated in the background.
   refetchOnMountOrArgChange: true,

@@ -9,6 +9,7 @@ export const attendanceApi = api.injectEndpoints({
   endpoints: build => ({
     getWeather: build.query<WeatherDay[], string>({
       query: seminarId => ({ url: `/seminars/${seminarId}/weather` }),
+      providesTags: ['Weather'],
     }),
     // Other people's data: never stored, and dropped as soon as it leaves the screen.
     getParticipants: build.query<Schemas['Participant'][], string>({

@@ -1,8 +1,16 @@
+import { toBerlinDate } from '../../utils/berlin-time';
 import type { Booking, BookingStatus, SeminarSummary } from '../api/types';
 import { acceptsBookings } from '../catalogue/availability';
+import { isOver } from '../catalogue/seminar-facts';
 
 export function isFirmStatus(status: BookingStatus): boolean {
   return status === 'pendingConfirmation' || status === 'booked';
+}
+
+export function getLastUncancelledStatus(booking: Booking): BookingStatus {
+  return booking.status === 'cancelled'
+    ? (booking.statusBeforeCancellation ?? 'reserved')
+    : booking.status;
 }
 
 export function isActive({ status }: Booking): boolean {
@@ -49,9 +57,24 @@ export function listOverlappingBookings(
 }
 
 /** Selects the wording of a cancellation, and whether the provider's terms apply. */
-export function getCancellationKind({ status }: Booking) {
+export function getCancellationKind(booking: Booking) {
+  const status = getLastUncancelledStatus(booking);
   if (isFirmStatus(status)) {
     return 'firm';
   }
   return status === 'waitlisted' ? 'waitlist' : 'reservation';
+}
+
+/** The server sends the link only while the status is `booked`. */
+export function canJoinOnline(
+  booking: Booking,
+): booking is Booking & { onlineLink: string } {
+  return booking.onlineLink !== null && !isOver(booking.seminar);
+}
+
+export function needsOvernightStay(seminar: SeminarSummary): boolean {
+  return (
+    seminar.format === 'inPerson' &&
+    toBerlinDate(seminar.startAt) !== toBerlinDate(seminar.endAt)
+  );
 }

@@ -3,8 +3,9 @@ import type { TFunction } from 'i18next';
 import type { Language } from '../../i18n/language';
 import { toBerlinDate, toBerlinTime } from '../../utils/berlin-time';
 import { formatDate } from '../../utils/date-format';
-import type { Booking, SeminarSummary } from '../api/types';
+import type { Booking, Role, SeminarSummary } from '../api/types';
 import { getAvailability } from '../catalogue/availability';
+import { needsResolution } from './next-steps';
 
 export function formatStatus(booking: Booking, t: TFunction): string {
   return t(`bookings.status.${booking.status}`, {
@@ -74,4 +75,24 @@ export function formatAnswers(booking: Booking, t: TFunction): string {
   return [hotelAnswers.filter(Boolean).join(' · '), note]
     .filter(Boolean)
     .join('\n');
+}
+
+/** Says which optional details the documents already have. */
+export function formatDocumentDetails(
+  { meetingDate, necessityReason }: Booking,
+  role: Role,
+  language: Language,
+  t: TFunction,
+): string {
+  const details = [
+    meetingDate &&
+      needsResolution(role) &&
+      t('bookings.documents.details.meetingOn', {
+        date: formatDate(meetingDate, language),
+      }),
+    necessityReason && t('bookings.documents.details.reasonAdded'),
+  ];
+  return (
+    details.filter(Boolean).join(' · ') || t('bookings.documents.details.empty')
+  );
 }

@@ -1,5 +1,5 @@
 import type { Booking } from '../api/types';
-import { isFirmStatus } from './booking-rules';
+import { getLastUncancelledStatus, isFirmStatus } from './booking-rules';
 
 export const segments = ['reserved', 'booked', 'completed'] as const;
 
@@ -7,10 +7,7 @@ export type Segment = (typeof segments)[number];
 
 /** A cancelled booking stays in the segment that it was in. */
 export function getSegment(booking: Booking): Segment {
-  const status =
-    booking.status === 'cancelled'
-      ? (booking.statusBeforeCancellation ?? 'reserved')
-      : booking.status;
+  const status = getLastUncancelledStatus(booking);
   if (status === 'completed') {
     return 'completed';
   }

@@ -4,6 +4,12 @@ import type { Language } from '../../i18n/language';
 import { formatTime } from '../../utils/date-format';
 import { formatPrice } from '../../utils/price-format';
 import type { SeminarSummary } from '../api/types';
+import { getAvailability } from './availability';
+
+/** Returns whether the seminar has ended or was cancelled. */
+export function isOver(seminar: SeminarSummary): boolean {
+  return ['past', 'cancelled'].includes(getAvailability(seminar));
+}
 
 /** Formats as "Starts 14:00, ends 12:30", in Berlin time. */
 export function formatStartAndEnd(

@@ -1,0 +1,115 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { ActionBar } from '../../components/layout/ActionBar';
+import { PullToRefresh } from '../../components/layout/PullToRefresh';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { ErrorState } from '../../components/states/ErrorState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { useMyBookings } from '../../hooks/useAccountQueries';
+import type { useSeminar } from '../../hooks/useSeminar';
+import { useAppDispatch } from '../../redux/hooks';
+import { api } from '../../services/api/api';
+import { getErrorText } from '../../services/api/error-text';
+import type { SeminarSummary } from '../../services/api/types';
+import { findSeminarBooking } from '../../services/bookings/booking-rules';
+import { isOver } from '../../services/catalogue/seminar-facts';
+import { AddToCalendarButton } from '../bookings/actions/AddToCalendarButton';
+import { BookingSheet } from '../bookings/forms/BookingSheet';
+import { useStatusAnnouncements } from '../bookings/useStatusAnnouncements';
+import { BookingSections } from './sections/BookingSections';
+import { DetailSections } from './sections/DetailSections';
+import { SeminarFacts } from './sections/SeminarFacts';
+import { SeminarActions } from './SeminarActions';
+import { ProgrammeSkeleton } from './SeminarSkeletons';
+import { ShareButton } from './ShareButton';
+import { useBookingFlow } from './useBookingFlow';
+
+interface SeminarPageProps {
+  seminar: SeminarSummary;
+  query: ReturnType<typeof useSeminar>;
+}
+
+/** Shows what `seminar` already tells, and the rest when `query` delivers it. */
+export function SeminarPage({ seminar, query }: SeminarPageProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { bookings } = useMyBookings();
+  useStatusAnnouncements(bookings);
+  const { detail, error } = query;
+  const listedBooking = findSeminarBooking(bookings ?? [], seminar.id);
+  const booking = listedBooking && { ...listedBooking, seminar };
+  const currentBooking = booking?.status === 'cancelled' ? undefined : booking;
+  const { intent, startBooking, finishBooking } = useBookingFlow({
+    hasBooking: currentBooking !== undefined,
+    onShowBooking: () => scrollViewRef.current?.scrollTo({ y: 0 }),
+  });
+
+  function refreshPage() {
+    dispatch(
+      api.util.invalidateTags(['Bookings', 'Media', 'Participants', 'Weather']),
+    );
+    return query.refetch();
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        title={seminar.code}
+        actions={<ShareButton seminar={seminar} />}
+      />
+      <ScreenScrollView
+        ref={scrollViewRef}
+        refreshControl={<PullToRefresh onRefresh={refreshPage} />}
+      >
+        <SeminarFacts seminar={seminar} booking={currentBooking} />
+        {!isOver(seminar) && (
+          <AddToCalendarButton
+            variant="muted"
+            source={{
+              seminar,
+              hotelAddress: detail?.hotel?.address ?? booking?.hotelAddress,
+              onlineLink: booking?.onlineLink,
+            }}
+          />
+        )}
+        {booking && <BookingSections booking={booking} />}
+        {detail && (
+          <DetailSections
+            seminar={{ ...detail, ...seminar }}
+            hasBooking={currentBooking !== undefined}
+          />
+        )}
+        {!detail && !error && <ProgrammeSkeleton />}
+        {!detail && error && (
+          <ErrorState
+            isCompact
+            message={getErrorText(error, t)}
+            onRetry={query.refetch}
+            isRetrying={query.isFetching}
+          />
+        )}
+      </ScreenScrollView>
+      <ActionBar>
+        <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
+        <SeminarActions
+          seminar={seminar}
+          booking={currentBooking}
+          nextSeminar={detail?.alternativeSeminars[0]}
+          onStartBooking={startBooking}
+        />
+      </ActionBar>
+      {intent && (
+        <BookingSheet
+          seminar={seminar}
+          intent={intent}
+          onClosed={finishBooking}
+        />
+      )}
+    </Screen>
+  );
+}

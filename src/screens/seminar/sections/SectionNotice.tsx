@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/states/Banner';
+import type { IconGlyph } from '../../../components/text/Icon';
+
+interface SectionNoticeProps {
+  icon: IconGlyph;
+  message: string;
+  /** Offers Retry for this query. */
+  failedQuery?: { refetch: () => void; isFetching: boolean };
+}
+
+/** Stands in for the content of one section, which must not alarm about the whole page. */
+export function SectionNotice({
+  icon,
+  message,
+  failedQuery,
+}: SectionNoticeProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Banner
+      tone="neutral"
+      icon={icon}
+      message={message}
+      action={
+        failedQuery && {
+          label: t('common.retry'),
+          onPress: failedQuery.refetch,
+          isLoading: failedQuery.isFetching,
+        }
+      }
+    />
+  );
+}
