@@ -58,8 +58,8 @@ header {
 }
 
 header svg {
-  width: 36px;
-  height: 36px;
+  width: 44px;
+  height: 44px;
 }
 
 main {
