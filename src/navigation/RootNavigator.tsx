@@ -12,6 +12,7 @@ import { useTheme } from '../themes/theme';
 import type { StackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
 import { useDeepLinks } from './useDeepLinks';
+import { useNotificationPress } from './useNotificationPress';
 import { useSignInOnSessionEnd } from './useSignInOnSessionEnd';
 
 interface RootNavigatorProps {
@@ -47,6 +48,7 @@ export function RootNavigator(containerProps: RootNavigatorProps) {
 /** Navigates in response to events that come from outside the screens. */
 function ExternalNavigation() {
   useDeepLinks();
+  useNotificationPress();
   useSignInOnSessionEnd();
   return null;
 }

@@ -1,7 +1,7 @@
-import type { LocalNotification } from './notifications';
+import type { Schemas } from '../services/api/types';
 import type { Unsubscribe } from './subscription';
 
-export type PushMessage = LocalNotification;
+export type PushMessage = Schemas['NotificationPublic'];
 
 /** The source of the server's notices, independent of any push vendor. */
 export interface PushGateway {

@@ -73,3 +73,13 @@ export function formatLongDateRange(
   }
   return `${start.format(getStartPattern(start, end, dayPattern))} – ${endText}`;
 }
+
+/** Formats as "09:41" for a time today, and as "25 Jan" for any other day. */
+export function formatTimeOrDate(
+  time: MomentInput,
+  language: Language,
+): string {
+  return toBerlinTime(time).isSame(Date.now(), 'day')
+    ? formatTime(time)
+    : formatDate(time, language);
+}

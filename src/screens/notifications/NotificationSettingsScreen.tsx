@@ -1,3 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../components/cards/RowGroup';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { ErrorState } from '../../components/states/ErrorState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { RowsSkeleton } from '../../components/states/RowsSkeleton';
+import { Text } from '../../components/text/Text';
+import { useProfile } from '../../hooks/useAccountQueries';
+import { useIsSignedIn } from '../../hooks/useIsSignedIn';
+import { NOTIFICATION_CHANNELS } from '../../platform/notifications';
+import { getErrorText } from '../../services/api/error-text';
+import { ChannelSwitch } from './ChannelSwitch';
+import { PermissionBanner } from './PermissionBanner';
+import { SignedOutState } from './SignedOutState';
+
 export function NotificationSettingsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
+  const { profile, error, isFetching, fulfilledTimeStamp, refetch } =
+    useProfile();
+
+  function renderContent() {
+    if (!isSignedIn) {
+      return <SignedOutState />;
+    }
+    if (!profile) {
+      return error ? (
+        <ErrorState
+          message={getErrorText(error, t)}
+          onRetry={refetch}
+          isRetrying={isFetching}
+        />
+      ) : (
+        <RowsSkeleton />
+      );
+    }
+    return (
+      <>
+        <PermissionBanner />
+        <RowGroup>
+          {NOTIFICATION_CHANNELS.map(channel => (
+            <ChannelSwitch key={channel} channel={channel} profile={profile} />
+          ))}
+        </RowGroup>
+        <Text variant="caption" color="textSecondary">
+          {t('notifications.settings.mailNote')}
+        </Text>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('notifications.settings.title')} />
+      <ScreenScrollView>
+        <OfflineBanner updatedAt={fulfilledTimeStamp} />
+        {renderContent()}
+      </ScreenScrollView>
+    </Screen>
+  );
 }
