@@ -17,7 +17,8 @@ export const notificationsApi = api
       // A mutation, because a page after a cursor is consumed once and never cached.
       fetchNoticesAfter: build.mutation<NoticePage, number>({
         query: after => ({ url: '/notifications', params: { after } }),
-        invalidatesTags: page => (page?.items.length ? ['Notices'] : []),
+        invalidatesTags: page =>
+          page?.items.length ? ['Notices', 'Media'] : [],
       }),
     }),
   });
