@@ -5,6 +5,7 @@ import { MenuRow } from '../../components/cards/MenuRow';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { GlossaryEntry } from '../../services/glossary/entries';
+import { insertSoftHyphens } from './hyphenation';
 
 export const EntryRow = memo(function EntryRowContent({
   entry,
@@ -19,7 +20,7 @@ export const EntryRow = memo(function EntryRowContent({
 
   return (
     <MenuRow
-      label={entry.term}
+      label={insertSoftHyphens(entry.term)}
       description={description ?? undefined}
       onPress={() => navigation.push('GlossaryTerm', { termKey: entry.key })}
     />

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SearchField } from '../../components/inputs/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { createGlossarySearch } from '../../services/glossary/search';
 import { screenMargin, spacing } from '../../themes/metrics';
 import { AlphabeticalList } from './AlphabeticalList';
@@ -15,7 +16,7 @@ const maxQueryLength = 100;
 
 export function GlossaryScreen() {
   const { t } = useTranslation();
-  const { entries, refetch } = useGlossary();
+  const { entries, updatedAt, refetch } = useGlossary();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query).trim();
   const search = useMemo(() => createGlossarySearch(entries), [entries]);
@@ -24,6 +25,7 @@ export function GlossaryScreen() {
   return (
     <Screen>
       <StackHeader title={t('glossary.title')} />
+      <OfflineBanner updatedAt={updatedAt} style={styles.banner} />
       <SearchField
         placeholder={t('glossary.search')}
         aria-label={t('glossary.searchLabel')}
@@ -43,6 +45,7 @@ export function GlossaryScreen() {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: screenMargin, marginBottom: spacing.sm },
   field: {
     marginHorizontal: screenMargin,
     marginTop: spacing.xs,

@@ -17,6 +17,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import type { GlossaryEntry } from '../../services/glossary/entries';
 import { findRelatedEntries } from '../../services/glossary/related-entries';
 import { EntryRow } from './EntryRow';
+import { insertSoftHyphens } from './hyphenation';
 import { useGlossary } from './useGlossary';
 
 export function GlossaryTermScreen({
@@ -65,7 +66,7 @@ function EntryDetails({ entry, entries }: EntryDetailsProps) {
   return (
     <>
       <Text role="heading" variant="title">
-        {term}
+        {insertSoftHyphens(term)}
       </Text>
       <Text selectable>{definition}</Text>
       {Boolean(reference || translation) && (
@@ -80,7 +81,7 @@ function EntryDetails({ entry, entries }: EntryDetailsProps) {
           {translation ? (
             <FactRow
               icon={Languages}
-              label={translation}
+              label={insertSoftHyphens(translation)}
               description={t('glossary.translation')}
             />
           ) : null}

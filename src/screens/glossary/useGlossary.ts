@@ -13,13 +13,19 @@ const maxAgeSeconds = 60;
 
 interface Glossary {
   entries: GlossaryEntry[];
+  /** When the server's terms were fetched. */
+  updatedAt?: number;
   refetch: () => PromiseLike<unknown>;
 }
 
 /** Returns the server's terms once it has supplied any, and until then the bundled ones. */
 export function useGlossary(): Glossary {
   const language = useLanguage();
-  const { data: serverRows, refetch } = useGetGlossaryQuery(undefined, {
+  const {
+    data: serverRows,
+    fulfilledTimeStamp,
+    refetch,
+  } = useGetGlossaryQuery(undefined, {
     refetchOnMountOrArgChange: maxAgeSeconds,
   });
   const entries = useMemo(() => {
@@ -29,5 +35,5 @@ export function useGlossary(): Glossary {
       : listEntries(bundledRows, language);
   }, [serverRows, language]);
 
-  return { entries, refetch };
+  return { entries, updatedAt: fulfilledTimeStamp, refetch };
 }
