@@ -40,7 +40,7 @@ async def test_request_without_a_token_gets_401(client):
 async def test_token_with_another_signature_is_refused(client, tokens):
     payload = jwt.decode(tokens.access_token, options={"verify_signature": False})
 
-    assert await get_status(client, jwt.encode(payload, "x" * 32)) == 401
+    assert await get_status(client, jwt.encode(payload, jwt.Key.from_secret("x" * 32))) == 401
 
 
 async def test_expired_access_token_is_refused(client, session, settings, user, monkeypatch):
