@@ -1,4 +1,5 @@
 import { version } from '../../app.json';
+import type { Appearance } from '../../src/themes/theme';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { browserBackgroundFetch } from './browser-background-fetch';
 import { browserCalendar } from './browser-calendar';
@@ -15,6 +16,11 @@ import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { BrowserScanner } from './BrowserScanner';
 import { BrowserVenueMap } from './BrowserVenueMap';
 
+function setColorScheme(appearance: Appearance): void {
+  document.documentElement.style.colorScheme =
+    appearance === 'system' ? 'light dark' : appearance;
+}
+
 export function createBrowserServices(apiBaseUrl: string): PlatformServices {
   return {
     configuration: { apiBaseUrl, appVersion: version },
@@ -26,6 +32,7 @@ export function createBrowserServices(apiBaseUrl: string): PlatformServices {
         navigator.languages.map(tag => new Intl.Locale(tag).language),
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
+    appearance: { setColorScheme },
     splashScreen: { hide: async () => {} },
     permissions: browserPermissions,
     geolocation: browserGeolocation,
@@ -37,7 +44,10 @@ export function createBrowserServices(apiBaseUrl: string): PlatformServices {
     externalLinks: browserExternalLinks,
     deepLinks: browserDeepLinks,
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
-    VenueMap: BrowserVenueMap,
+    VenueMap:
+      localStorage.getItem('preview.map') === 'unavailable'
+        ? null
+        : BrowserVenueMap,
     Scanner: BrowserScanner,
     DatePicker: BrowserDatePicker,
     PdfViewer: BrowserPdfViewer,

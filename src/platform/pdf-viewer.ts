@@ -6,7 +6,7 @@ export type PdfFailure = 'noViewerApp' | 'unreadable';
 
 export interface PdfViewerProps {
   file: StoredFile;
-  /** Called when another app shows the file; the screen should then go back. */
+  /** Called when another app shows the file. */
   onOpenedExternally: () => void;
   onError: (failure: PdfFailure) => void;
 }

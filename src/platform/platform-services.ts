@@ -1,3 +1,4 @@
+import type { SystemAppearance } from './appearance';
 import type { BackgroundFetch } from './background-fetch';
 import type { Calendar } from './calendar';
 import type { Clipboard } from './clipboard';
@@ -26,6 +27,7 @@ export interface PlatformServices {
   secureStorage: KeyValueStorage;
   connectivity: Connectivity;
   locale: DeviceLocale;
+  appearance: SystemAppearance;
   splashScreen: SplashScreen;
   permissions: Permissions;
   geolocation: Geolocation;

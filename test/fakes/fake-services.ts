@@ -56,6 +56,7 @@ export function createFakeServices() {
       getLanguageCodes: jest.fn(() => ['en']),
       getTimeZone: jest.fn(() => 'Europe/Berlin'),
     },
+    appearance: { setColorScheme: jest.fn() },
     splashScreen: { hide: jest.fn(async () => {}) },
     permissions: createFakePermissions(),
     geolocation: {

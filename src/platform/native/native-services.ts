@@ -3,6 +3,7 @@ import BootSplash from 'react-native-bootsplash';
 import { getLocales, getTimeZone } from 'react-native-localize';
 
 import type { PlatformServices } from '../platform-services';
+import { nativeAppearance } from './appearance';
 import { createBackgroundFetch } from './background-fetch';
 import { nativeCalendar } from './calendar';
 import { readConfiguration } from './configuration';
@@ -38,6 +39,7 @@ export function createNativeServices(
       getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
       getTimeZone,
     },
+    appearance: nativeAppearance,
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
     permissions: nativePermissions,
     geolocation: createGeolocation(),
