@@ -1,3 +1,4 @@
+import { startSync } from '../src/redux/start-sync';
 import { type AppStore, createStore } from '../src/redux/store';
 import { TOKENS_KEY } from '../src/services/auth/token-store';
 import {
@@ -20,8 +21,12 @@ export interface TestStoreOptions {
 }
 
 const openStores: AppStore[] = [];
+const stopFunctions: (() => void)[] = [];
 
-afterEach(() => Promise.all(openStores.splice(0).map(store => store.close())));
+afterEach(async () => {
+  stopFunctions.splice(0).forEach(stopSync => stopSync());
+  await Promise.all(openStores.splice(0).map(store => store.close()));
+});
 
 function buildDefaultReplies() {
   return {
@@ -63,4 +68,12 @@ export async function createTestStore({
   });
   openStores.push(store);
   return { store, services, server, socket };
+}
+
+/** Like `createTestStore`, then starts the store as the mounted app does and waits for the first replies. */
+export async function startTestStore(options?: TestStoreOptions) {
+  const context = await createTestStore(options);
+  stopFunctions.push(startSync(context.store));
+  await new Promise(resolve => setImmediate(resolve));
+  return context;
 }
