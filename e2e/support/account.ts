@@ -52,6 +52,6 @@ export async function waitForMailedLink(page: Page, address: string, path: strin
     const words = mails.flatMap(mail => mail.text.split(/\s/));
     link = words.find(word => word.includes(`${path}?`)) ?? '';
     expect(link).not.toBe('');
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
   return link;
 }

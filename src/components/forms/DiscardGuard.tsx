@@ -6,7 +6,6 @@ import {
 import { useState } from 'react';
 import { useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { ConfirmationSheet } from '../sheets/ConfirmationSheet';
 
@@ -19,15 +18,13 @@ interface DiscardGuardProps {
 export function DiscardGuard({ onBack }: DiscardGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { values, initialValues, submitSucceeded } = useFormState({
-    subscription: { values: true, initialValues: true, submitSucceeded: true },
+  const { dirty, submitSucceeded } = useFormState({
+    subscription: { dirty: true, submitSucceeded: true },
   });
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [isConfirmed, setIsConfirmed] = useState(false);
-  // final-form's `dirty` ignores the fields of steps that are not mounted.
-  const hasChanges = !shallowEqual(values, initialValues);
 
-  usePreventRemove(hasChanges && !submitSucceeded, ({ data: { action } }) => {
+  usePreventRemove(dirty && !submitSucceeded, ({ data: { action } }) => {
     if (onBack && ['GO_BACK', 'POP'].includes(action.type)) {
       onBack();
     } else {

@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { Text } from '../../components/text/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../themes/metrics';
 import { ConsentFields } from './fields/ConsentFields';
 import { ContactFields } from './fields/ContactFields';
 import { EmailField } from './fields/EmailField';
@@ -37,6 +38,7 @@ export function RegistrationSteps() {
     subscription: { errors: true, submitErrors: true },
   });
   const finishSignIn = useFinishSignIn('auth.register.done');
+  const scrollView = useRef<ScrollView>(null);
   const passwordInput = useRef<TextInput>(null);
   const [step, setStep] = useState<Step>(steps[0]);
   const stepIndex = steps.indexOf(step);
@@ -59,6 +61,15 @@ export function RegistrationSteps() {
     }
   }, [submitErrors]);
 
+  useEffect(() => {
+    Keyboard.dismiss();
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
+
+  function getStepStyle(name: Step['name']) {
+    return name === step.name ? styles.currentStep : styles.otherStep;
+  }
+
   function completeStep() {
     if (!nextStep) {
       submit();
@@ -71,7 +82,7 @@ export function RegistrationSteps() {
     <>
       <DiscardGuard onBack={previousStep && (() => setStep(previousStep))} />
       <StepProgress completedCount={stepIndex + 1} stepCount={steps.length} />
-      <ScreenScrollView key={step.name}>
+      <ScreenScrollView ref={scrollView}>
         <View>
           <Text variant="caption" color="textSecondary">
             {position}
@@ -80,21 +91,14 @@ export function RegistrationSteps() {
             {title}
           </Text>
         </View>
-        {step.name === 'login' && (
-          <>
-            <EmailField nextInput={passwordInput} />
-            <PasswordField
-              ref={passwordInput}
-              name="password"
-              label={t('auth.password')}
-              isNew
-              onSubmitEditing={completeStep}
-            />
-          </>
-        )}
-        {step.name === 'contact' && <ContactFields />}
-        {step.name === 'workplace' && <WorkplaceFields />}
-        {step.name === 'consent' && <ConsentFields />}
+        {/* Hidden and not unmounted: react-final-form resets a field that mounts again. */}
+        <View style={getStepStyle('login')}>
+          <EmailField nextInput={passwordInput} />
+          <PasswordField ref={passwordInput} name="password" label={t('auth.password')} isNew onSubmitEditing={completeStep} />
+        </View>
+        <View style={getStepStyle('contact')}><ContactFields /></View>
+        <View style={getStepStyle('workplace')}><WorkplaceFields /></View>
+        <View style={getStepStyle('consent')}><ConsentFields /></View>
       </ScreenScrollView>
       <SubmitBar
         label={t(nextStep ? 'auth.register.next' : 'auth.createAccount')}
@@ -105,3 +109,8 @@ export function RegistrationSteps() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  currentStep: { gap: spacing.lg },
+  otherStep: { display: 'none' },
+});

@@ -1,16 +1,15 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useForm } from 'react-final-form';
+import { useField } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/cards/Card';
 import { FactRow } from '../../../components/cards/FactRow';
 import { FormCheckboxRow } from '../../../components/forms/FormCheckboxRow';
-import type { Credentials } from '../../../services/api/types';
 import { ProviderLinks } from '../../settings/ProviderLinks';
 
 export function ConsentFields() {
   const { t } = useTranslation();
-  const email = useForm<Credentials>().getState().values.email.trim();
+  const email = useField<string>('email').input.value.trim();
 
   return (
     <>

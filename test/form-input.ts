@@ -1,0 +1,19 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushReplies } from './render-app';
+
+/** Types each text into the field with that label, and leaves the field. */
+export function fillFields(textsByLabel: Record<string, string>): void {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    const field = screen.getByLabelText(label);
+    fireEvent(field, 'focus');
+    fireEvent.changeText(field, text);
+    fireEvent(field, 'blur');
+  }
+}
+
+/** Presses the control and waits for the replies to the requests that it sends. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushReplies();
+}
