@@ -17,7 +17,10 @@ test.describe('registration', () => {
     await getButton(page, 'Create account').click();
   });
 
-  test('a three-digit postal code shows a field error and keeps Next disabled', async ({ page, t }) => {
+  test('a three-digit postal code shows a field error and keeps Next disabled', async ({
+    page,
+    t,
+  }) => {
     const steps = createRegistrationSteps(page, t);
     await steps.enterLogin('new-member@example.org');
     await steps.enterContact();
@@ -25,11 +28,17 @@ test.describe('registration', () => {
     await steps.enterWorkplace('123');
 
     await expect(page.getByText('Step 3 of 4')).toBeVisible();
-    await expect(page.getByText('Enter the 5 digits of the postal code.')).toBeVisible();
+    await expect(
+      page.getByText('Enter the 5 digits of the postal code.'),
+    ).toBeVisible();
     await expect(getButton(page, 'Next')).toBeDisabled();
   });
 
-  test('a new account is signed in, and loses its banner once the address is confirmed', async ({ page, context, t }) => {
+  test('a new account is signed in, and loses its banner once the address is confirmed', async ({
+    page,
+    context,
+    t,
+  }) => {
     const steps = createRegistrationSteps(page, t);
     await steps.enterLogin(' Ayse.Sahin@Example.org ');
     await steps.enterContact();
@@ -39,16 +48,26 @@ test.describe('registration', () => {
     await expect(getButton(page, 'Resend')).toBeVisible();
 
     const officePage = await context.newPage();
-    await officePage.goto(await waitForMailedLink(page, 'ayse.sahin@example.org', '/auth/verify'));
+    await officePage.goto(
+      await waitForMailedLink(page, 'ayse.sahin@example.org', '/auth/verify'),
+    );
     await getButton(officePage, 'Confirm address').click();
     await expect(getButton(officePage, 'Confirm address')).toBeHidden();
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
 
     await expect(getButton(page, 'Resend')).toBeHidden();
-    await expect(page.getByText('Works council · Beispiel Logistik GmbH')).toBeVisible();
+    await expect(
+      page.getByText('Works council · Beispiel Logistik GmbH'),
+    ).toBeVisible();
   });
 
-  test('a taken address leads back to its field in step 1', async ({ page, t, createAccount }) => {
+  test('a taken address leads back to its field in step 1', async ({
+    page,
+    t,
+    createAccount,
+  }) => {
     const account = await createAccount();
     const steps = createRegistrationSteps(page, t);
     await steps.enterLogin(account.email.toUpperCase());
@@ -63,7 +82,12 @@ test.describe('registration', () => {
   });
 });
 
-test('a forgotten password is reset by mail, and the new one signs in', async ({ page, context, app, createAccount }) => {
+test('a forgotten password is reset by mail, and the new one signs in', async ({
+  page,
+  context,
+  app,
+  createAccount,
+}) => {
   const { email } = await createAccount();
   await app.launch();
   await app.openTab('More');
@@ -73,7 +97,9 @@ test('a forgotten password is reset by mail, and the new one signs in', async ({
   await getButton(page, 'Send link').click();
 
   const officePage = await context.newPage();
-  await officePage.goto(await waitForMailedLink(page, email, '/auth/reset/confirm'));
+  await officePage.goto(
+    await waitForMailedLink(page, email, '/auth/reset/confirm'),
+  );
   await getField(officePage, 'New password').fill('another-horse-7');
   await getField(officePage, 'Repeat new password').fill('another-horse-7');
   await getButton(officePage, 'Save password').click();
@@ -84,7 +110,13 @@ test('a forgotten password is reset by mail, and the new one signs in', async ({
   await expect(getButton(page, 'Sign out')).toBeVisible();
 });
 
-test('a password change signs the other phone out at once', async ({ page, browser, app, t, createAccount }) => {
+test('a password change signs the other phone out at once', async ({
+  page,
+  browser,
+  app,
+  t,
+  createAccount,
+}) => {
   const account = await createAccount();
   const otherPhone = await browser.newPage();
   await new AppDriver(otherPhone, t).signIn(account);
@@ -103,7 +135,13 @@ test('a password change signs the other phone out at once', async ({ page, brows
   await otherPhone.close();
 });
 
-test('profile changes reach the account', async ({ page, app, t, sql, createAccount }) => {
+test('profile changes reach the account', async ({
+  page,
+  app,
+  t,
+  sql,
+  createAccount,
+}) => {
   const account = await createAccount({ phone: '0221 123456' });
   await app.signIn(account);
   await openProfile(page, t);
@@ -114,12 +152,19 @@ test('profile changes reach the account', async ({ page, app, t, sql, createAcco
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('Works council · Nordhafen AG')).toBeVisible();
-  expect(await sql('SELECT phone, hotel_room FROM user_account WHERE id = $1', [account.id])).toEqual([
-    { phone: null, hotel_room: 'double' },
-  ]);
+  expect(
+    await sql('SELECT phone, hotel_room FROM user_account WHERE id = $1', [
+      account.id,
+    ]),
+  ).toEqual([{ phone: null, hotel_room: 'double' }]);
 });
 
-test('the data export is a file with the account in it', async ({ page, app, t, createAccount }) => {
+test('the data export is a file with the account in it', async ({
+  page,
+  app,
+  t,
+  createAccount,
+}) => {
   const account = await createAccount();
   await app.signIn(account);
   await openProfile(page, t);
@@ -129,10 +174,18 @@ test('the data export is a file with the account in it', async ({ page, app, t, 
     page.getByRole('button', { name: 'Export my data' }).click(),
   ]);
 
-  expect(await readFile(await download.path(), 'utf8')).toContain(account.email);
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    account.email,
+  );
 });
 
-test('a deleted account is gone and signed out', async ({ page, app, t, sql, createAccount }) => {
+test('a deleted account is gone and signed out', async ({
+  page,
+  app,
+  t,
+  sql,
+  createAccount,
+}) => {
   const account = await createAccount();
   await app.signIn(account);
   await openProfile(page, t);
@@ -143,5 +196,7 @@ test('a deleted account is gone and signed out', async ({ page, app, t, sql, cre
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
-  expect(await sql('SELECT id FROM user_account WHERE id = $1', [account.id])).toEqual([]);
+  expect(
+    await sql('SELECT id FROM user_account WHERE id = $1', [account.id]),
+  ).toEqual([]);
 });

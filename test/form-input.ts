@@ -13,7 +13,10 @@ export function fillFields(textsByLabel: Record<string, string>): void {
 }
 
 /** Presses the control and waits for the replies to the requests that it sends. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressControl(
+  name: string | RegExp,
+  role = 'button',
+): Promise<void> {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushReplies();
 }

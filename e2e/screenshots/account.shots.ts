@@ -1,4 +1,9 @@
-import { createRegistrationSteps, getButton, getField, openProfile } from '../support/account';
+import {
+  createRegistrationSteps,
+  getButton,
+  getField,
+  openProfile,
+} from '../support/account';
 import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/screenshot-fixtures';
 
@@ -29,7 +34,9 @@ test('register', async ({ page, app, t, language, captureScreen }) => {
   await getButton(page, t('auth.createAccount')).click();
   await captureScreen('register-1');
 
-  await steps.enterLogin(`ayse.sahin.${language}@beispiel-logistik.example.org`);
+  await steps.enterLogin(
+    `ayse.sahin.${language}@beispiel-logistik.example.org`,
+  );
   await captureScreen('register-2');
 
   await steps.enterContact();
@@ -46,7 +53,15 @@ test('register', async ({ page, app, t, language, captureScreen }) => {
   await captureScreen('unverified');
 });
 
-test('profile', async ({ page, context, app, t, sql, createAccount, captureScreen }) => {
+test('profile', async ({
+  page,
+  context,
+  app,
+  t,
+  sql,
+  createAccount,
+  captureScreen,
+}) => {
   const account = await createAccount();
   await app.signIn(account);
   await expect(page.getByText(t('auth.signedIn'))).toBeHidden();
@@ -69,7 +84,10 @@ test('profile', async ({ page, context, app, t, sql, createAccount, captureScree
   await getField(page, t('auth.firstName')).fill('Mira');
   await getButton(page, t('profile.save')).click();
   await expect(page.getByRole('alert')).toBeVisible();
-  await page.getByText(t('errors.offline'), { exact: true }).last().scrollIntoViewIfNeeded();
+  await page
+    .getByText(t('errors.offline'), { exact: true })
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen('profile-offline');
 
   await getButton(page, t('common.back')).click();
@@ -81,8 +99,16 @@ test('profile', async ({ page, context, app, t, sql, createAccount, captureScree
   await captureScreen('session-ended');
 });
 
-test('profile without data', async ({ page, app, t, createAccount, captureScreen }) => {
-  await page.route(`${apiUrl}/me`, route => route.fulfill({ status: 503, json: { code: 'service_unavailable' } }));
+test('profile without data', async ({
+  page,
+  app,
+  t,
+  createAccount,
+  captureScreen,
+}) => {
+  await page.route(`${apiUrl}/me`, route =>
+    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
+  );
   await app.signIn(await createAccount());
   await openProfile(page, t);
   await expect(getButton(page, t('common.retry'))).toBeVisible();

@@ -19,7 +19,9 @@ test('signed out', async ({ page, context, app, t, captureScreen }) => {
   await captureScreen('feedback');
 
   await page.getByRole('radio').nth(3).click();
-  await getField(page, t('settings.feedback.text')).fill('The prepared resolution saved our committee an hour.');
+  await getField(page, t('settings.feedback.text')).fill(
+    'The prepared resolution saved our committee an hour.',
+  );
   await context.setOffline(true);
   await getButton(page, t('settings.feedback.send')).click();
   await expect(page.getByRole('alert')).toBeVisible();

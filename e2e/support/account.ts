@@ -12,7 +12,9 @@ export function getButton(page: Page, name: string) {
 }
 
 export function openProfile(page: Page, t: TFunction) {
-  return page.getByRole('button', { name: new RegExp(`^${t('profile.title')}`) }).click();
+  return page
+    .getByRole('button', { name: new RegExp(`^${t('profile.title')}`) })
+    .click();
 }
 
 /** Returns a function for each step of the registration, which fills it in and presses its button. */
@@ -32,7 +34,9 @@ export function createRegistrationSteps(page: Page, t: TFunction) {
     },
     async enterWorkplace(postcode = '50667') {
       await getField(page, t('auth.employer')).fill('Beispiel Logistik GmbH');
-      await page.getByRole('radio', { name: t('common.roles.worksCouncil') }).click();
+      await page
+        .getByRole('radio', { name: t('common.roles.worksCouncil') })
+        .click();
       await getField(page, t('auth.companyPostcode')).fill(postcode);
     },
     pressNext,
@@ -44,10 +48,16 @@ export function createRegistrationSteps(page: Page, t: TFunction) {
 }
 
 /** Waits for a mail to `address` with a link to `path`, and returns the link. */
-export async function waitForMailedLink(page: Page, address: string, path: string) {
+export async function waitForMailedLink(
+  page: Page,
+  address: string,
+  path: string,
+) {
   let link = '';
   await expect(async () => {
-    const response = await page.request.get(`${apiUrl}/dev/mailbox`, { params: { to: address } });
+    const response = await page.request.get(`${apiUrl}/dev/mailbox`, {
+      params: { to: address },
+    });
     const mails: { text: string }[] = await response.json();
     const words = mails.flatMap(mail => mail.text.split(/\s/));
     link = words.find(word => word.includes(`${path}?`)) ?? '';

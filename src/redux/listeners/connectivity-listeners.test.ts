@@ -23,13 +23,18 @@ test.each([
   ['a timeout', noResponse, true],
   ['a 502 from the proxy', fail(502), true],
   ['an error from the server itself', fail(503, 'service_unavailable'), false],
-])('decides whether it is offline after %s', async (_name, reply, expectedIsOffline) => {
-  const { store } = await startTestStore({ replies: { 'GET /topics': reply } });
+])(
+  'decides whether it is offline after %s',
+  async (_name, reply, expectedIsOffline) => {
+    const { store } = await startTestStore({
+      replies: { 'GET /topics': reply },
+    });
 
-  await store.dispatch(catalogueApi.endpoints.getTopics.initiate());
+    await store.dispatch(catalogueApi.endpoints.getTopics.initiate());
 
-  expect(selectIsOffline(store.getState())).toBe(expectedIsOffline);
-});
+    expect(selectIsOffline(store.getState())).toBe(expectedIsOffline);
+  },
+);
 
 test('notices a dead server when the socket drops', async () => {
   const { store, server, socket } = await startTestStore();
@@ -46,7 +51,9 @@ test('finds a booking that was written just before the server died, once it is b
   const { store, server } = await startTestStore({ isSignedIn: true });
   jest.useFakeTimers();
   server.setDown(true);
-  await store.dispatch(bookingsApi.endpoints.createBooking.initiate({ seminarId: 'seminar-1' }));
+  await store.dispatch(
+    bookingsApi.endpoints.createBooking.initiate({ seminarId: 'seminar-1' }),
+  );
   await jest.advanceTimersByTimeAsync(60_000);
 
   server.reply({ 'GET /bookings/mine': [buildBooking()] });
@@ -58,15 +65,23 @@ test('finds a booking that was written just before the server died, once it is b
 });
 
 test.each([
-  ['the network returns', ({ services }) => [false, true].forEach(services.connectivity.setConnected)],
+  [
+    'the network returns',
+    ({ services }) => [false, true].forEach(services.connectivity.setConnected),
+  ],
   ['the socket connects', ({ socket }) => socket.accept()],
   ['the server sends resync', ({ socket }) => socket.send('resync')],
-  ['the app returns to the foreground', () => AppState.addEventListener.mock.lastCall[1]('active')],
+  [
+    'the app returns to the foreground',
+    () => AppState.addEventListener.mock.lastCall[1]('active'),
+  ],
 ])('refetches when %s', async (_name, trigger) => {
   const context = await startTestStore({ isSignedIn: true });
   context.server.reply({ 'GET /bookings/mine': [buildBooking()] });
 
   await trigger(context);
 
-  await waitFor(() => expect(selectMyBookings(context.store.getState())).toHaveLength(1));
+  await waitFor(() =>
+    expect(selectMyBookings(context.store.getState())).toHaveLength(1),
+  );
 });

@@ -6,7 +6,7 @@ import type { RootState } from '../types';
 type CacheEntry = NonNullable<QueryCache['queries'][string]>;
 
 /** Keeps everything that the app stores under 2 MB. */
-const MAX_CACHE_LENGTH = 1_200_000;
+const MAX_CACHE_LENGTH = 1_000_000;
 const MAX_SEARCH_COUNT = 5;
 
 // An entry is immutable, so it is serialised for measuring only once.

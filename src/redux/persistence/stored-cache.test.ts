@@ -4,7 +4,10 @@ import {
   buildSeminarDetail,
   buildSeminarPage,
 } from '../../../test/builders';
-import { createTestStore, startTestStore } from '../../../test/create-test-store';
+import {
+  createTestStore,
+  startTestStore,
+} from '../../../test/create-test-store';
 import { api } from '../../services/api/api';
 import { selectMyBookings } from '../../services/api/bookings-api';
 import { catalogueApi } from '../../services/api/catalogue-api';
@@ -21,7 +24,9 @@ function buildLongDetail(id) {
     id,
     contentText: 'Mitbestimmung für Betriebsräte. '.repeat(50),
     agendaText: 'Tag 1: Kündigung und Anhörung.\n'.repeat(30),
-    alternativeSeminars: [1, 2, 3].map(number => buildSeminar({ id: `${id}-date-${number}` })),
+    alternativeSeminars: [1, 2, 3].map(number =>
+      buildSeminar({ id: `${id}-date-${number}` }),
+    ),
   });
 }
 
@@ -44,7 +49,10 @@ function isCached(store, id) {
 afterEach(() => jest.useRealTimers());
 
 test('an opened seminar and the bookings survive a restart', async () => {
-  const context = await startTestStore({ isSignedIn: true, replies: { 'GET /bookings/mine': [buildBooking()] } });
+  const context = await startTestStore({
+    isSignedIn: true,
+    replies: { 'GET /bookings/mine': [buildBooking()] },
+  });
   await openSeminar(context, 'opened');
 
   const store = await restartOffline(context);
@@ -57,7 +65,9 @@ test('a seminar whose refetch failed survives a restart', async () => {
   const context = await createTestStore();
   await openSeminar(context, 'opened');
   context.server.setDown(true);
-  await context.store.dispatch(getSeminar.initiate('opened', { forceRefetch: true }));
+  await context.store.dispatch(
+    getSeminar.initiate('opened', { forceRefetch: true }),
+  );
 
   expect(isCached(await restartOffline(context), 'opened')).toBe(true);
 });
@@ -85,9 +95,13 @@ test('saves by itself shortly after a change', async () => {
 
 test('never stores a query without a cache tag', async () => {
   const { endpoints } = api.injectEndpoints({
-    endpoints: build => ({ getNames: build.query({ query: () => ({ url: '/names' }) }) }),
+    endpoints: build => ({
+      getNames: build.query({ query: () => ({ url: '/names' }) }),
+    }),
   });
-  const { store, services } = await createTestStore({ replies: { 'GET /names': ['Jonas Weber'] } });
+  const { store, services } = await createTestStore({
+    replies: { 'GET /names': ['Jonas Weber'] },
+  });
 
   const { data } = await store.dispatch(endpoints.getNames.initiate());
   await store.flush();
@@ -103,29 +117,35 @@ test("signing out erases the account's data at once and keeps the catalogue", as
 
   await context.store.dispatch(signOut());
 
-  expect(context.services.storage.items.get(CACHE_KEY)).not.toContain('anna@example.org');
+  expect(context.services.storage.items.get(CACHE_KEY)).not.toContain(
+    'anna@example.org',
+  );
   expect(isCached(context.store, 'opened')).toBe(true);
 });
 
-test.each(['{"version":1,"queryCache":{"quer', 'null', '{"version":1,"userId":null}', '{"version":0}'])(
-  'starts with its settings when the cache is %s',
-  async corruptCache => {
-    const { store, services } = await createTestStore();
-    store.dispatch(appearanceChosen('dark'));
-    await store.flush();
-    services.storage.items.set(CACHE_KEY, corruptCache);
+test.each([
+  '{"version":1,"queryCache":{"quer',
+  'null',
+  '{"version":1,"userId":null}',
+  '{"version":0}',
+])('starts with its settings when the cache is %s', async corruptCache => {
+  const { store, services } = await createTestStore();
+  store.dispatch(appearanceChosen('dark'));
+  await store.flush();
+  services.storage.items.set(CACHE_KEY, corruptCache);
 
-    const restarted = await createTestStore({ services });
+  const restarted = await createTestStore({ services });
 
-    expect(restarted.store.getState().settings.appearance).toBe('dark');
-  },
-);
+  expect(restarted.store.getState().settings.appearance).toBe('dark');
+});
 
 test('after 1,000 opened seminars, under 2 MB hold the booked one, the last results and the latest', async () => {
   const context = await startTestStore({
     isSignedIn: true,
     replies: {
-      'GET /bookings/mine': [buildBooking({ seminar: buildSeminar({ id: 'booked' }) })],
+      'GET /bookings/mine': [
+        buildBooking({ seminar: buildSeminar({ id: 'booked' }) }),
+      ],
       'GET /seminars': buildSeminarPage([buildSeminar()]),
     },
   });
@@ -137,9 +157,12 @@ test('after 1,000 opened seminars, under 2 MB hold the booked one, the last resu
 
   const store = await restartOffline(context);
 
-  const storedByteCount = Buffer.byteLength([...context.services.storage.items].join());
-  console.log('BYTES', storedByteCount, Object.keys(store.getState().api.queries).length, JSON.stringify(buildLongDetail('a')).length);
+  const storedByteCount = Buffer.byteLength(
+    [...context.services.storage.items].join(),
+  );
   expect(storedByteCount).toBeLessThan(2_000_000);
   expect(searchSeminars.select({})(store.getState()).data).toBeDefined();
-  expect(['booked', 'opened-1', 'opened-1000'].filter(id => isCached(store, id))).toEqual(['booked', 'opened-1000']);
+  expect(
+    ['booked', 'opened-1', 'opened-1000'].filter(id => isCached(store, id)),
+  ).toEqual(['booked', 'opened-1000']);
 });

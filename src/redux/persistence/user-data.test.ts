@@ -11,7 +11,10 @@ function createServicesWithSettings(settings) {
   const services = createFakeServices();
   services.storage.items.set(
     'persist:userData',
-    JSON.stringify({ settings: JSON.stringify(settings), _persist: '{"version":1,"rehydrated":true}' }),
+    JSON.stringify({
+      settings: JSON.stringify(settings),
+      _persist: '{"version":1,"rehydrated":true}',
+    }),
   );
   return services;
 }
@@ -31,11 +34,17 @@ test('a field that the stored state lacks gets its initial value', async () => {
 
   const { store } = await createTestStore({ services });
 
-  expect(store.getState().settings).toEqual({ language: 'de', appearance: 'system' });
+  expect(store.getState().settings).toEqual({
+    language: 'de',
+    appearance: 'system',
+  });
 });
 
 test('runs only the migrations that are newer than the stored state', async () => {
-  const { storage } = createServicesWithSettings({ language: 'de', isDark: true });
+  const { storage } = createServicesWithSettings({
+    language: 'de',
+    isDark: true,
+  });
   const config = createUserDataConfig(storage, {
     1: () => undefined,
     2: ({ settings: { isDark, language }, ...state }) => ({
@@ -47,6 +56,9 @@ test('runs only the migrations that are newer than the stored state', async () =
 
   await new Promise(resolve => persistStore(store, null, resolve));
 
-  expect(store.getState().settings).toEqual({ language: 'de', appearance: 'dark' });
+  expect(store.getState().settings).toEqual({
+    language: 'de',
+    appearance: 'dark',
+  });
   expect(store.getState()._persist.version).toBe(2);
 });

@@ -6,13 +6,20 @@ import { fillFields, pressControl } from '../../../test/form-input';
 import { renderApp } from '../../../test/render-app';
 
 async function renderRegistration(reply = buildTokens()) {
-  const context = await renderApp({ tab: 'More', route: 'SignIn', replies: { 'POST /auth/register': reply } });
+  const context = await renderApp({
+    tab: 'More',
+    route: 'SignIn',
+    replies: { 'POST /auth/register': reply },
+  });
   await pressControl('Create account');
   return context;
 }
 
 async function goToWorkplaceStep() {
-  fillFields({ 'Email address': 'anna@example.org', Password: 'correct-horse-42' });
+  fillFields({
+    'Email address': 'anna@example.org',
+    Password: 'correct-horse-42',
+  });
   await pressControl('Next');
   fillFields({ 'First name': 'Anna', 'Last name': 'Berger' });
   await pressControl('Next');

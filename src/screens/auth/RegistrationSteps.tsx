@@ -1,7 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, StyleSheet, type TextInput, View } from 'react-native';
+import {
+  Keyboard,
+  type ScrollView,
+  StyleSheet,
+  type TextInput,
+  View,
+} from 'react-native';
 
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { SubmitBar } from '../../components/forms/SubmitBar';
@@ -94,11 +100,23 @@ export function RegistrationSteps() {
         {/* Hidden and not unmounted: react-final-form resets a field that mounts again. */}
         <View style={getStepStyle('login')}>
           <EmailField nextInput={passwordInput} />
-          <PasswordField ref={passwordInput} name="password" label={t('auth.password')} isNew onSubmitEditing={completeStep} />
+          <PasswordField
+            ref={passwordInput}
+            name="password"
+            label={t('auth.password')}
+            isNew
+            onSubmitEditing={completeStep}
+          />
         </View>
-        <View style={getStepStyle('contact')}><ContactFields /></View>
-        <View style={getStepStyle('workplace')}><WorkplaceFields /></View>
-        <View style={getStepStyle('consent')}><ConsentFields /></View>
+        <View style={getStepStyle('contact')}>
+          <ContactFields />
+        </View>
+        <View style={getStepStyle('workplace')}>
+          <WorkplaceFields />
+        </View>
+        <View style={getStepStyle('consent')}>
+          <ConsentFields />
+        </View>
       </ScreenScrollView>
       <SubmitBar
         label={t(nextStep ? 'auth.register.next' : 'auth.createAccount')}

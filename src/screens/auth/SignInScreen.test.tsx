@@ -23,7 +23,9 @@ test('sends the password as typed', async () => {
 
   await submitCredentials();
 
-  expect(server.listRequests('POST /auth/login')[0].body.password).toBe(' horse 42 ');
+  expect(server.listRequests('POST /auth/login')[0].body.password).toBe(
+    ' horse 42 ',
+  );
 });
 
 test('marks empty fields and sends nothing', async () => {
@@ -36,26 +38,39 @@ test('marks empty fields and sends nothing', async () => {
 });
 
 test('says when the credentials are wrong', async () => {
-  await renderApp({ route: 'SignIn', replies: { 'POST /auth/login': fail(401, 'invalid_credentials') } });
+  await renderApp({
+    route: 'SignIn',
+    replies: { 'POST /auth/login': fail(401, 'invalid_credentials') },
+  });
 
   await submitCredentials();
 
-  expect(screen.getByText('The email address or the password is incorrect.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The email address or the password is incorrect.'),
+  ).toBeOnTheScreen();
 });
 
 test('a password reset starts with the typed address', async () => {
-  const { server } = await renderApp({ route: 'SignIn', replies: { 'POST /auth/reset': null } });
+  const { server } = await renderApp({
+    route: 'SignIn',
+    replies: { 'POST /auth/reset': null },
+  });
   fillFields({ 'Email address': 'anna@example.org' });
 
   await pressControl('Forgot password?');
   await pressControl('Send link');
 
-  expect(server.listRequests('POST /auth/reset')[0].body).toEqual({ email: 'anna@example.org' });
+  expect(server.listRequests('POST /auth/reset')[0].body).toEqual({
+    email: 'anna@example.org',
+  });
   expect(screen.getByText('Check your inbox')).toBeOnTheScreen();
 });
 
 test('replaces the profile when the server ends the session', async () => {
-  const { server, socket, navigation } = await renderApp({ route: 'Profile', isSignedIn: true });
+  const { server, socket, navigation } = await renderApp({
+    route: 'Profile',
+    isSignedIn: true,
+  });
   fillFields({ 'First name': 'Mira' });
   const refusal = fail(401, 'not_authenticated');
   server.reply({ 'GET /me': refusal, 'POST /auth/refresh': refusal });
@@ -63,6 +78,9 @@ test('replaces the profile when the server ends the session', async () => {
   act(() => socket.send('resync'));
   await flushReplies();
 
-  expect(navigation.getRootState().routes.map(route => route.name)).toEqual(['Tabs', 'SignIn']);
+  expect(navigation.getRootState().routes.map(route => route.name)).toEqual([
+    'Tabs',
+    'SignIn',
+  ]);
   expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
 });

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildProfile, buildTokens } from '../../../test/builders';
-import { fail, failValidation, noResponse } from '../../../test/fakes/fake-server';
+import {
+  fail,
+  failValidation,
+  noResponse,
+} from '../../../test/fakes/fake-server';
 import { fillFields, pressControl } from '../../../test/form-input';
 import { flushReplies, renderApp } from '../../../test/render-app';
 import { TOKENS_KEY } from '../../services/auth/token-store';
@@ -28,7 +32,10 @@ describe('the form', () => {
 
     await pressControl('Save');
 
-    expect(server.listRequests('PUT /me').at(-1).body).toEqual({ phone: '', hotelSmoking: true });
+    expect(server.listRequests('PUT /me').at(-1).body).toEqual({
+      phone: '',
+      hotelSmoking: true,
+    });
   });
 
   test('returns to More, which shows the change', async () => {
@@ -63,7 +70,9 @@ describe('the form', () => {
   });
 
   test('loads on Retry after a failure', async () => {
-    const { server } = await renderProfile({ 'GET /me': fail(503, 'service_unavailable') });
+    const { server } = await renderProfile({
+      'GET /me': fail(503, 'service_unavailable'),
+    });
     server.reply({ 'GET /me': buildProfile() });
 
     await pressControl('Retry');
@@ -78,8 +87,12 @@ describe('the unlock switch', () => {
 
     await pressControl('Unlock profile', 'switch');
 
-    expect(server.listRequests('PUT /me').at(-1).body).toEqual({ profileUnlocked: true });
-    expect(screen.getByRole('switch', { name: 'Unlock profile' })).toBeChecked();
+    expect(server.listRequests('PUT /me').at(-1).body).toEqual({
+      profileUnlocked: true,
+    });
+    expect(
+      screen.getByRole('switch', { name: 'Unlock profile' }),
+    ).toBeChecked();
   });
 
   test('stays off when saving fails', async () => {
@@ -87,14 +100,19 @@ describe('the unlock switch', () => {
 
     await pressControl('Unlock profile', 'switch');
 
-    expect(screen.getByRole('switch', { name: 'Unlock profile' })).not.toBeChecked();
+    expect(
+      screen.getByRole('switch', { name: 'Unlock profile' }),
+    ).not.toBeChecked();
   });
 });
 
 describe('changing the password', () => {
   async function submitPasswords() {
     await pressControl('Change password');
-    fillFields({ 'Current password': 'correct-horse-42', 'New password': 'another-horse-7' });
+    fillFields({
+      'Current password': 'correct-horse-42',
+      'New password': 'another-horse-7',
+    });
     await pressControl('Save password');
   }
 
@@ -104,11 +122,18 @@ describe('changing the password', () => {
 
     await submitPasswords();
 
-    expect(JSON.parse(services.secureStorage.items.get(TOKENS_KEY))).toEqual(tokens);
+    expect(JSON.parse(services.secureStorage.items.get(TOKENS_KEY))).toEqual(
+      tokens,
+    );
   });
 
   test('marks a wrong current password', async () => {
-    await renderProfile({ 'POST /auth/password': failValidation('currentPassword', 'incorrect_password') });
+    await renderProfile({
+      'POST /auth/password': failValidation(
+        'currentPassword',
+        'incorrect_password',
+      ),
+    });
 
     await submitPasswords();
 
@@ -137,12 +162,16 @@ describe('deleting the account', () => {
 
     await submitDeletion();
 
-    expect(screen.getByText(/Cancel it under My Seminars first/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Cancel it under My Seminars first/),
+    ).toBeOnTheScreen();
   });
 });
 
 test('the data export goes to the share sheet as a file', async () => {
-  const { services } = await renderProfile({ 'GET /me/export': { bookings: [] } });
+  const { services } = await renderProfile({
+    'GET /me/export': { bookings: [] },
+  });
 
   await pressControl(/Export my data/);
 

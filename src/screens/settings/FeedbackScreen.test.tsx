@@ -13,7 +13,11 @@ async function sendFeedback() {
 }
 
 test('sends the rating, the text and the app version, and closes', async () => {
-  const { server, navigation } = await renderApp({ tab: 'More', route: 'Feedback', replies: { 'POST /feedback': null } });
+  const { server, navigation } = await renderApp({
+    tab: 'More',
+    route: 'Feedback',
+    replies: { 'POST /feedback': null },
+  });
 
   await sendFeedback();
 
@@ -34,10 +38,15 @@ test('asks for a rating', async () => {
 });
 
 test('the text survives a failed send', async () => {
-  await renderApp({ route: 'Feedback', replies: { 'POST /feedback': noResponse } });
+  await renderApp({
+    route: 'Feedback',
+    replies: { 'POST /feedback': noResponse },
+  });
 
   await sendFeedback();
 
   expect(screen.getByText(/You are offline/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(textLabel)).toHaveDisplayValue('More online dates, please.');
+  expect(screen.getByLabelText(textLabel)).toHaveDisplayValue(
+    'More online dates, please.',
+  );
 });

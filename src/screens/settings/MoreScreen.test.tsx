@@ -35,11 +35,17 @@ test('sends a language chosen offline to the account once back online', async ()
   act(() => socket.send('resync'));
   await flushReplies();
 
-  expect(server.listRequests('PUT /me')).toMatchObject([{ body: { language: 'de' } }]);
+  expect(server.listRequests('PUT /me')).toMatchObject([
+    { body: { language: 'de' } },
+  ]);
 });
 
 test("the phone's language alone does not change the account's", async () => {
-  const { server } = await renderApp({ tab: 'More', isSignedIn: true, replies: { 'GET /me': germanProfile } });
+  const { server } = await renderApp({
+    tab: 'More',
+    isSignedIn: true,
+    replies: { 'GET /me': germanProfile },
+  });
 
   expect(server.listRequests('PUT /me')).toEqual([]);
 });
@@ -50,14 +56,19 @@ test('shows the chosen appearance', async () => {
   await pressControl(/Appearance/);
   await pressControl('Dark', 'radio');
 
-  expect(screen.getByRole('heading', { name: 'More' })).toHaveStyle({ color: '#FFFFFF' });
+  expect(screen.getByRole('heading', { name: 'More' })).toHaveStyle({
+    color: '#FFFFFF',
+  });
 });
 
 test('an unverified account can have the mail sent again', async () => {
   await renderApp({
     tab: 'More',
     isSignedIn: true,
-    replies: { 'GET /me': buildProfile({ emailVerified: false }), 'POST /auth/resend-verification': null },
+    replies: {
+      'GET /me': buildProfile({ emailVerified: false }),
+      'POST /auth/resend-verification': null,
+    },
   });
 
   await pressControl('Resend');
@@ -66,7 +77,11 @@ test('an unverified account can have the mail sent again', async () => {
 });
 
 test("signing out removes the account's data from the screen", async () => {
-  await renderApp({ tab: 'More', isSignedIn: true, replies: { 'GET /me': buildProfile({ emailVerified: false }) } });
+  await renderApp({
+    tab: 'More',
+    isSignedIn: true,
+    replies: { 'GET /me': buildProfile({ emailVerified: false }) },
+  });
 
   await pressControl('Sign out');
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
@@ -82,5 +97,7 @@ test("Legal opens the provider's privacy notice", async () => {
 
   await pressControl('Privacy notice', 'link');
 
-  expect(services.externalLinks.openUrl).toHaveBeenCalledWith('https://akademie.example/privacy');
+  expect(services.externalLinks.openUrl).toHaveBeenCalledWith(
+    'https://akademie.example/privacy',
+  );
 });

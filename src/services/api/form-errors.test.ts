@@ -28,11 +28,18 @@ test.each([
   ['lastName', '   ', /fill in/],
   ['employer', 'x'.repeat(201), /at most 200/],
 ])('refuses %s %j', (name, value, expectedError) => {
-  expect(validateFields('Registration', { [name]: value }, t)[name]).toMatch(expectedError);
+  expect(validateFields('Registration', { [name]: value }, t)[name]).toMatch(
+    expectedError,
+  );
 });
 
 test('reports a 422 for a field that the form lacks at the form', () => {
-  const error = { code: 'validation_failed', fieldErrors: [{ field: 'appVersion', code: 'string_too_long' }] };
+  const error = {
+    code: 'validation_failed',
+    fieldErrors: [{ field: 'appVersion', code: 'string_too_long' }],
+  };
 
-  expect(toSubmitErrors(error, { text: '' }, t)).toEqual({ [FORM_ERROR]: 'Please check your entries.' });
+  expect(toSubmitErrors(error, { text: '' }, t)).toEqual({
+    [FORM_ERROR]: 'Please check your entries.',
+  });
 });

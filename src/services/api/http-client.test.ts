@@ -1,4 +1,8 @@
-import { createFakeServer, fail, noResponse } from '../../../test/fakes/fake-server';
+import {
+  createFakeServer,
+  fail,
+  noResponse,
+} from '../../../test/fakes/fake-server';
 import { createI18n } from '../../i18n/i18n';
 import { toApiError } from './api-error';
 import { getErrorText } from './error-text';
@@ -13,7 +17,10 @@ function requestError(reply) {
 test('repeats the name of an array parameter and omits null', () => {
   const client = createHttpClient('https://gremio.test');
 
-  const uri = client.getUri({ url: '/seminars', params: { venues: ['a', 'b'], cursor: null } });
+  const uri = client.getUri({
+    url: '/seminars',
+    params: { venues: ['a', 'b'], cursor: null },
+  });
 
   expect(uri).toBe('https://gremio.test/seminars?venues=a&venues=b');
 });
@@ -21,7 +28,11 @@ test('repeats the name of an array parameter and omits null', () => {
 test.each([
   ['no response', noResponse, 'offline'],
   ['a proxy without a server', fail(502), 'offline'],
-  ["the server's own 503", fail(503, 'service_unavailable'), 'service_unavailable'],
+  [
+    "the server's own 503",
+    fail(503, 'service_unavailable'),
+    'service_unavailable',
+  ],
   ['an error without a code', fail(500), 'unexpected'],
 ])('classifies %s', async (_name, reply, expectedCode) => {
   expect((await requestError(reply)).code).toBe(expectedCode);
@@ -30,11 +41,15 @@ test.each([
 test('words an error by its code', async () => {
   const error = await requestError(fail(409, 'seminar_cancelled'));
 
-  expect(getErrorText(error, createI18n('de').t)).toBe('Dieses Seminar wurde abgesagt.');
+  expect(getErrorText(error, createI18n('de').t)).toBe(
+    'Dieses Seminar wurde abgesagt.',
+  );
 });
 
 test('words an unknown code in general terms', async () => {
   const error = await requestError(fail(409, 'added_in_a_later_release'));
 
-  expect(getErrorText(error, createI18n('en').t)).toMatch(/^Something went wrong/);
+  expect(getErrorText(error, createI18n('en').t)).toMatch(
+    /^Something went wrong/,
+  );
 });

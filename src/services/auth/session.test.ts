@@ -1,9 +1,16 @@
 import { buildProfile, buildTokens } from '../../../test/builders';
 import { createTestStore } from '../../../test/create-test-store';
-import { createDeferredReply, fail, noResponse } from '../../../test/fakes/fake-server';
+import {
+  createDeferredReply,
+  fail,
+  noResponse,
+} from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
 import { flushReplies } from '../../../test/render-app';
-import { selectHasSessionExpired, selectIsSignedIn } from '../../redux/slices/session-slice';
+import {
+  selectHasSessionExpired,
+  selectIsSignedIn,
+} from '../../redux/slices/session-slice';
 import { accountApi } from '../api/account-api';
 import { bookingsApi } from '../api/bookings-api';
 import { signIn, signOut } from './session-thunks';
@@ -15,7 +22,9 @@ const credentials = { email: 'anna@example.org', password: 'correct-horse-42' };
 /** Signs in and waits for the first responses. */
 async function createSession() {
   const tokens = buildTokens();
-  const context = await createTestStore({ replies: { 'POST /auth/login': tokens } });
+  const context = await createTestStore({
+    replies: { 'POST /auth/login': tokens },
+  });
   await context.store.dispatch(signIn(credentials));
   await flushReplies();
   context.server.requests.length = 0;
@@ -27,7 +36,9 @@ function advanceToTokenExpiry() {
 }
 
 function fetchProfile(store) {
-  return store.dispatch(accountApi.endpoints.getProfile.initiate(undefined, { forceRefetch: true }));
+  return store.dispatch(
+    accountApi.endpoints.getProfile.initiate(undefined, { forceRefetch: true }),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -37,8 +48,12 @@ test('keeps the tokens in the keychain and nowhere else', async () => {
 
   await store.flush();
 
-  expect(services.secureStorage.items.get(TOKENS_KEY)).toContain(tokens.refreshToken);
-  expect(JSON.stringify([store.getState(), ...services.storage.items])).not.toContain(tokens.accessToken);
+  expect(services.secureStorage.items.get(TOKENS_KEY)).toContain(
+    tokens.refreshToken,
+  );
+  expect(
+    JSON.stringify([store.getState(), ...services.storage.items]),
+  ).not.toContain(tokens.accessToken);
 });
 
 test('sends the access token', async () => {
@@ -57,7 +72,11 @@ test('refreshes before the token expires, once for all waiting requests', async 
 
   await Promise.all([
     fetchProfile(store),
-    store.dispatch(bookingsApi.endpoints.getMyBookings.initiate(undefined, { forceRefetch: true })),
+    store.dispatch(
+      bookingsApi.endpoints.getMyBookings.initiate(undefined, {
+        forceRefetch: true,
+      }),
+    ),
   ]);
 
   expect(server.requests).toMatchObject([
@@ -70,7 +89,10 @@ test('refreshes before the token expires, once for all waiting requests', async 
 test('repeats a refused request with a new token', async () => {
   const { store, server, tokens } = await createSession();
   server.reply({
-    'GET /me': ({ accessToken }) => (accessToken === tokens.accessToken ? refusal : buildProfile({ firstName: 'Mira' })),
+    'GET /me': ({ accessToken }) =>
+      accessToken === tokens.accessToken
+        ? refusal
+        : buildProfile({ firstName: 'Mira' }),
   });
 
   const { data } = await fetchProfile(store);
@@ -116,7 +138,10 @@ test('repeats a refresh whose response was lost with the same refresh token', as
 
   const body = { refreshToken: tokens.refreshToken };
   expect(isSuccess).toBe(true);
-  expect(server.listRequests('POST /auth/refresh')).toMatchObject([{ body }, { body }]);
+  expect(server.listRequests('POST /auth/refresh')).toMatchObject([
+    { body },
+    { body },
+  ]);
 });
 
 test('a refresh that ends after signing out does not restore the tokens', async () => {
@@ -138,15 +163,22 @@ test('does not repeat a request in the name of the next user', async () => {
   const { store, server } = await createSession();
   const updateReply = createDeferredReply();
   const nextTokens = buildTokens({ userId: 'user-2' });
-  server.reply({ 'PUT /me': updateReply.promise, 'POST /auth/login': nextTokens });
-  const update = store.dispatch(accountApi.endpoints.updateProfile.initiate({ profileUnlocked: true }));
+  server.reply({
+    'PUT /me': updateReply.promise,
+    'POST /auth/login': nextTokens,
+  });
+  const update = store.dispatch(
+    accountApi.endpoints.updateProfile.initiate({ profileUnlocked: true }),
+  );
   await store.dispatch(signOut());
   await store.dispatch(signIn(credentials));
 
   updateReply.resolve(refusal);
   await update;
 
-  const sentTokens = server.listRequests('PUT /me').map(request => request.accessToken);
+  const sentTokens = server
+    .listRequests('PUT /me')
+    .map(request => request.accessToken);
   expect(sentTokens).not.toContain(nextTokens.accessToken);
   expect(selectIsSignedIn(store.getState())).toBe(true);
 });
@@ -157,12 +189,17 @@ test('signing out revokes the refresh token', async () => {
   await store.dispatch(signOut());
   await flushReplies();
 
-  expect(server.listRequests('POST /auth/logout')).toMatchObject([{ body: { refreshToken: tokens.refreshToken } }]);
+  expect(server.listRequests('POST /auth/logout')).toMatchObject([
+    { body: { refreshToken: tokens.refreshToken } },
+  ]);
 });
 
 test('signing out offline clears downloads and notifications', async () => {
   const { store, server, services } = await createSession();
-  await services.files.writeText({ key: 'export', fileName: 'export.json' }, '{}');
+  await services.files.writeText(
+    { key: 'export', fileName: 'export.json' },
+    '{}',
+  );
   const clearNotifications = jest.spyOn(services.notifications, 'clear');
   server.setDown(true);
 
@@ -177,8 +214,12 @@ test('a restored backup without its tokens starts signed out', async () => {
   const { store, services } = await createSession();
   await store.flush();
 
-  const restored = await createTestStore({ services: { ...createFakeServices(), storage: services.storage } });
+  const restored = await createTestStore({
+    services: { ...createFakeServices(), storage: services.storage },
+  });
 
   expect(selectIsSignedIn(restored.store.getState())).toBe(false);
-  expect(JSON.stringify(restored.store.getState())).not.toContain('anna@example.org');
+  expect(JSON.stringify(restored.store.getState())).not.toContain(
+    'anna@example.org',
+  );
 });

@@ -4,11 +4,16 @@ import { buildTokens } from '../../../test/builders';
 import { startTestStore } from '../../../test/create-test-store';
 import { fail } from '../../../test/fakes/fake-server';
 import { flushReplies } from '../../../test/render-app';
-import { selectHasSessionExpired, selectIsSignedIn } from '../../redux/slices/session-slice';
+import {
+  selectHasSessionExpired,
+  selectIsSignedIn,
+} from '../../redux/slices/session-slice';
 import { signIn } from '../auth/session-thunks';
 
 function subscribeToSeminars(store, seminarIds) {
-  return store.dispatch((_dispatch, _getState, { realtime }) => realtime.subscribeToSeminars(seminarIds));
+  return store.dispatch((_dispatch, _getState, { realtime }) =>
+    realtime.subscribeToSeminars(seminarIds),
+  );
 }
 
 test('connects without a token while signed out', async () => {
@@ -19,10 +24,14 @@ test('connects without a token while signed out', async () => {
 
 test('connects again as the user who signs in', async () => {
   const tokens = buildTokens();
-  const { store, socket } = await startTestStore({ replies: { 'POST /auth/login': tokens } });
+  const { store, socket } = await startTestStore({
+    replies: { 'POST /auth/login': tokens },
+  });
   await socket.accept();
 
-  await store.dispatch(signIn({ email: 'anna@example.org', password: 'secret' }));
+  await store.dispatch(
+    signIn({ email: 'anna@example.org', password: 'secret' }),
+  );
 
   expect(socket.isConnecting()).toBe(true);
   expect(await socket.accept()).toEqual({ token: tokens.accessToken });
@@ -30,7 +39,10 @@ test('connects again as the user who signs in', async () => {
 
 test('reconnects with a new token after the server has closed the socket', async () => {
   const tokens = buildTokens();
-  const { socket } = await startTestStore({ isSignedIn: true, replies: { 'POST /auth/refresh': tokens } });
+  const { socket } = await startTestStore({
+    isSignedIn: true,
+    replies: { 'POST /auth/refresh': tokens },
+  });
   await socket.accept();
 
   socket.close();
@@ -90,7 +102,10 @@ test('names at most 200 seminars, the open one among them', async () => {
   await socket.accept();
 
   subscribeToSeminars(store, ['open']);
-  subscribeToSeminars(store, Array.from({ length: 300 }, (_, index) => `row-${index}`));
+  subscribeToSeminars(
+    store,
+    Array.from({ length: 300 }, (_, index) => `row-${index}`),
+  );
   await flushReplies();
 
   expect(socket.getSubscribedSeminarIds()).toHaveLength(200);
