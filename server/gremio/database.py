@@ -5,7 +5,8 @@ from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import Executable, NullPool, event, make_url
+from sqlalchemy import Dialect, Executable, NullPool, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
@@ -13,6 +14,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+REQUEST_STATEMENT_TIMEOUT_SECONDS = 30
 LOCK_TIMEOUT = "3s"
 
 
@@ -29,12 +31,24 @@ def create_engine(database_url: str, *, pool_size: int | None = None) -> AsyncEn
         hide_parameters=True,
         connect_args={
             "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": pool_size and REQUEST_STATEMENT_TIMEOUT_SECONDS,
             "server_settings": {"application_name": "gremio", "lock_timeout": LOCK_TIMEOUT},
         },
         **pool_options,
     )
+    event.listen(engine.sync_engine, "do_connect", _connect)
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     return engine
+
+
+def _connect(
+    dialect: Dialect, _: object, arguments: list[Any], options: dict[str, Any]
+) -> DBAPIConnection:
+    """Report each way in which a server is unreachable as `ConnectionError`."""
+    try:
+        return dialect.connect(*arguments, **options)
+    except OSError as error:
+        raise ConnectionError(f"PostgreSQL is unreachable: {error}") from error
 
 
 def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object) -> None:
@@ -72,3 +86,12 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 # The "function" scope commits before the response is sent, so a failed commit is never a 2xx.
 DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+async def enable_autocommit(session: DatabaseSession) -> None:
+    await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
+# For the `dependencies` of a route that writes with at most one statement. It saves the round
+# trips of BEGIN and COMMIT, and no lock is held while Python runs.
+AUTOCOMMIT = Depends(enable_autocommit)

@@ -1,7 +1,6 @@
 """Maps exceptions to HTTP responses."""
 
 import logging
-import socket
 from http import HTTPStatus
 from typing import Any
 
@@ -40,7 +39,7 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(HTTPException)(_handle_http_error)
     for error_class in (DBAPIError, asyncpg.PostgresError):
         app.exception_handler(error_class)(_handle_database_error)
-    for outage_class in (PoolTimeoutError, TimeoutError, ConnectionError, socket.gaierror):
+    for outage_class in (PoolTimeoutError, TimeoutError, ConnectionError):
         app.exception_handler(outage_class)(_handle_outage)
 
 

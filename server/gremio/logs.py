@@ -2,11 +2,9 @@
 
 import logging
 import re
+import traceback
 
-# PostgreSQL quotes the offending key or the whole row in the DETAIL line of an error.
-_SENSITIVE_TEXT = re.compile(
-    r"(?<=^DETAIL: )(?s:.*?)(?=^\[SQL: |\n\n|\Z)|[^\s@'\"(<]+@[\w.-]+", re.MULTILINE
-)
+_MAIL_ADDRESS = re.compile(r"[\w.+-]{1,64}@[\w.-]+")
 
 
 def add_log_filters() -> None:
@@ -25,7 +23,9 @@ def _remove_query_string(record: logging.LogRecord) -> bool:
 
 def _redact_traceback(record: logging.LogRecord) -> bool:
     if record.exc_info:
-        traceback = logging.Formatter().formatException(record.exc_info)
-        record.exc_text = _SENSITIVE_TEXT.sub("[redacted]", traceback)
+        # PostgreSQL quotes the offending key or the whole row in the DETAIL part of a message.
+        sections = traceback.format_exception(*record.exc_info)
+        text = "\n".join(section.partition("\nDETAIL:")[0].rstrip() for section in sections)
+        record.exc_text = _MAIL_ADDRESS.sub("[address]", text)
         record.exc_info = None
     return True

@@ -12,7 +12,7 @@ from gremio.bookings.schemas import (
     BookingUpdate,
 )
 from gremio.bookings.writer_slots import WRITER_SLOT
-from gremio.database import DatabaseSession
+from gremio.database import AUTOCOMMIT, DatabaseSession
 
 router = APIRouter(prefix="/bookings", tags=["bookings"])
 
@@ -24,7 +24,7 @@ async def list_my_bookings(session: DatabaseSession, user_id: CurrentUserId) -> 
     return await queries.list_bookings(session=session, user_id=user_id)
 
 
-@router.post("", status_code=201, dependencies=[WRITER_SLOT], responses=_CONFLICT)
+@router.post("", status_code=201, dependencies=[WRITER_SLOT, AUTOCOMMIT], responses=_CONFLICT)
 async def create_booking(
     session: DatabaseSession, user_id: CurrentUserId, body: BookingCreate
 ) -> BookingPublic:
@@ -32,14 +32,14 @@ async def create_booking(
     return await service.create_booking(session=session, user_id=user_id, request=body)
 
 
-@router.post("/{booking_id}/confirm", dependencies=[WRITER_SLOT], responses=_CONFLICT)
+@router.post("/{booking_id}/confirm", dependencies=[WRITER_SLOT, AUTOCOMMIT], responses=_CONFLICT)
 async def confirm_booking(
     session: DatabaseSession, user_id: CurrentUserId, booking_id: UUID
 ) -> BookingPublic:
     return await service.confirm_booking(session=session, user_id=user_id, booking_id=booking_id)
 
 
-@router.post("/{booking_id}/cancel", dependencies=[WRITER_SLOT], responses=_CONFLICT)
+@router.post("/{booking_id}/cancel", dependencies=[WRITER_SLOT, AUTOCOMMIT], responses=_CONFLICT)
 async def cancel_booking(
     session: DatabaseSession, user_id: CurrentUserId, booking_id: UUID
 ) -> BookingPublic:

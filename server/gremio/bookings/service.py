@@ -1,7 +1,8 @@
 """What a user does to their own bookings.
 
 Triggers assign seats and check each change of status. Every write here is one guarded statement:
-a row lock taken before the booking lock would deadlock with the back office.
+a row lock taken before the booking lock would deadlock with the back office. Creating, confirming
+and cancelling run in autocommit mode, so they must stay at one write each.
 """
 
 from datetime import UTC, datetime
@@ -28,7 +29,7 @@ from gremio.catalogue.errors import SeminarNotFoundError
 from gremio.catalogue.models import Seminar, SeminarFormat
 from gremio.catalogue.queries import HAS_NOT_STARTED
 from gremio.database import fetch_rows, get_constraint_name
-from gremio.errors import DomainError
+from gremio.errors import DomainError, ServiceUnavailableError
 
 _STATUS_BY_INTENT = {
     BookingIntent.RESERVE: BookingStatus.RESERVED,
@@ -168,6 +169,13 @@ async def _explain_skipped_insert(
     )
     if existing_id := existing_ids.first():
         return DuplicateBookingError(existing_id)
-    if await session.get(Seminar, seminar_id) is None:
+    is_before_start = (
+        await session.exec(select(HAS_NOT_STARTED).where(Seminar.id == seminar_id))
+    ).first()
+    if is_before_start is None:
         return SeminarNotFoundError()
-    return SeminarStartedError()
+    if not is_before_start:
+        return SeminarStartedError()
+    return ServiceUnavailableError(
+        "A conflicting booking was cancelled just now. Retry the request."
+    )

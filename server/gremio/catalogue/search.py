@@ -52,7 +52,7 @@ async def search_seminars(*, session: AsyncSession, search: SeminarSearch) -> Se
     next_cursor = None
     if len(rows) > PAGE_SIZE:
         rows = rows[:PAGE_SIZE]
-        next_cursor = _encode_cursor(rows[-1]["start_at"], rows[-1]["id"])
+        next_cursor = encode_cursor(rows[-1]["start_at"], rows[-1]["id"])
     total_count = None
     if not search.cursor:
         total_count = rows[0]["total_count"] if rows else 0
@@ -124,7 +124,7 @@ def _build_term_condition(parameter_name: str) -> ColumnElement[bool]:
     )
 
 
-def _encode_cursor(start_at: datetime, seminar_id: UUID) -> str:
+def encode_cursor(start_at: datetime, seminar_id: UUID) -> str:
     return urlsafe_b64encode(f"{start_at.isoformat()} {seminar_id.hex}".encode()).decode()
 
 

@@ -1,3 +1,4 @@
+from gremio.realtime import listener
 from tests.accounts.builders import create_user
 from tests.bookings.builders import create_booking
 from tests.support.waiting import wait_until
@@ -29,3 +30,15 @@ async def test_login_session_that_ended_during_the_gap_is_disconnected(open_sock
     await sql.execute("DELETE FROM login_session")
 
     assert await wait_until(lambda: not socket.connected)
+
+
+async def test_connection_that_stops_answering_leads_to_a_resync(open_socket, session, monkeypatch):
+    socket = await open_socket()
+    monkeypatch.setattr(listener, "PING_INTERVAL_SECONDS", 0.01)
+    # No reply arrives within a timeout of zero.
+    monkeypatch.setattr(listener, "PING_TIMEOUT_SECONDS", 0)
+
+    # An event ends the wait that began with the original interval.
+    await create_booking(session)
+
+    assert await wait_until(lambda: socket.payloads["resync"])
