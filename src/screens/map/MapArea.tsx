@@ -56,8 +56,12 @@ export function MapArea({
 }
 
 const styles = StyleSheet.create({
-  // The map extends behind the rounded corners of the panel below it.
-  withMap: { flex: 1, marginBottom: -radii.sheet },
+  // Extends behind the panel's rounded corners, and grows if large text needs more room.
+  withMap: {
+    minHeight: '54%',
+    paddingBottom: radii.sheet + spacing.sm,
+    marginBottom: -radii.sheet,
+  },
   // Drawn above the map, yet first in the screen reader's order.
   overlay: { zIndex: 1, pointerEvents: 'box-none' },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
@@ -140,6 +141,17 @@ describe("the phone's position", () => {
 
     expect(services.permissions.openSettings).toHaveBeenCalled();
     expect(services.geolocation.getCurrentPosition).not.toHaveBeenCalled();
+  });
+
+  test('is looked up on returning from the settings with the permission', async () => {
+    const { services } = await renderMap();
+    services.permissions.statuses.location = 'denied';
+    await pressButton('Search from my position');
+    services.permissions.statuses.location = 'granted';
+
+    await act(() => AppState.addEventListener.mock.lastCall[1]('active'));
+
+    expect(listCities()).toEqual(['Cologne', 'Bonn', 'Aachen']);
   });
 
   test('a failed lookup is explained and keeps the results', async () => {

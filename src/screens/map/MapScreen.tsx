@@ -63,17 +63,19 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
         <CenterControls center={center} isFloating={isMapVisible} />
       </MapArea>
       <View style={[styles.panel, isMapVisible && styles.raisedPanel]}>
-        <View style={styles.radius}>
-          <SegmentedControl
-            accessibilityLabel={t('map.radius')}
-            options={radiusOptionsKm.map(distanceKm => ({
-              value: distanceKm,
-              label: t('map.distance', { distanceKm }),
-            }))}
-            value={radiusKm}
-            onChange={setRadiusKm}
-          />
-        </View>
+        {(nearby.allVenues || !nearby.error) && (
+          <View style={styles.radius}>
+            <SegmentedControl
+              accessibilityLabel={t('map.radius')}
+              options={radiusOptionsKm.map(distanceKm => ({
+                value: distanceKm,
+                label: t('map.distance', { distanceKm }),
+              }))}
+              value={radiusKm}
+              onChange={setRadiusKm}
+            />
+          </View>
+        )}
         <ScreenScrollView
           // A new search starts at its nearest venue, not at the old scroll offset.
           key={JSON.stringify(circle)}

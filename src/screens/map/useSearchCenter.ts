@@ -1,4 +1,5 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { Coordinates } from '../../platform/geolocation';
 import { useServices } from '../../platform/ServicesProvider';
@@ -78,6 +79,23 @@ export function useSearchCenter(): SearchCenter {
       setProblem(isAllowed ? 'positionUnavailable' : 'permissionDenied');
     }
   }
+
+  const locateIfAllowed = useEffectEvent(async () => {
+    if ((await permissions.check('location')) === 'granted') {
+      await locatePhone();
+    }
+  });
+  // Continues the search when the user returns from the system settings.
+  useEffect(() => {
+    if (problem !== 'permissionDenied') {
+      return;
+    }
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && locateIfAllowed(),
+    );
+    return () => subscription.remove();
+  }, [problem]);
 
   return {
     coordinates: position ?? postcodeLocation,
