@@ -1,1 +1,34 @@
-export function useDeepLinks(): void {}
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components/states/Toast';
+import { useServices } from '../platform/ServicesProvider';
+import { extractSeminarCode } from '../services/catalogue/seminar-code';
+
+/** Opens the seminar of the link that launched the app, and of each link received later. */
+export function useDeepLinks(): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { deepLinks, configuration } = useServices();
+
+  const openLink = useEffectEvent((url: string) => {
+    const code = extractSeminarCode(url, configuration.apiBaseUrl);
+    if (!code) {
+      showToast({ message: t('scanner.invalidLink') });
+      return;
+    }
+    const topParams = navigation.getState()?.routes.at(-1)?.params;
+    const isOpen = topParams && 'code' in topParams && topParams.code === code;
+    if (!isOpen) {
+      // `navigate` would reuse another seminar's open screen, with its state.
+      navigation.dispatch(StackActions.push('SeminarDetail', { code }));
+    }
+  });
+
+  useEffect(() => {
+    deepLinks.getInitialUrl().then(url => url && openLink(url));
+    return deepLinks.subscribe(url => openLink(url));
+  }, [deepLinks]);
+}

@@ -1,21 +1,38 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-interface SearchState {
-  venueIds: string[];
-}
-
-const initialState: SearchState = { venueIds: [] };
+import {
+  emptyFilters,
+  type SearchFilters,
+} from '../../services/search/search-filters';
+import { signedOut } from './session-slice';
 
 export const searchSlice = createSlice({
   name: 'search',
-  initialState,
+  initialState: emptyFilters,
   reducers: {
-    /** Clears the other filters, so that the results match the count on the venue's pin. */
-    searchRestrictedToVenue: (_state, { payload }: PayloadAction<string>) => ({
-      ...initialState,
-      venueIds: [payload],
-    }),
+    filtersChanged(state, { payload }: PayloadAction<Partial<SearchFilters>>) {
+      Object.assign(state, payload);
+    },
+    venueToggled(state, { payload: venueId }: PayloadAction<string>) {
+      // Sorted, so that the same selection always has the same cache key.
+      state.venueIds = state.venueIds.includes(venueId)
+        ? state.venueIds.filter(id => id !== venueId)
+        : [...state.venueIds, venueId].sort();
+    },
+    filtersReset: () => emptyFilters,
+    searchRestrictedToVenue: (
+      _state,
+      { payload: venueId }: PayloadAction<string>,
+    ) => ({ ...emptyFilters, venueIds: [venueId] }),
   },
+  extraReducers: builder => builder.addCase(signedOut, () => emptyFilters),
+  selectors: { selectSearchFilters: state => state },
 });
 
-export const { searchRestrictedToVenue } = searchSlice.actions;
+export const {
+  filtersChanged,
+  venueToggled,
+  filtersReset,
+  searchRestrictedToVenue,
+} = searchSlice.actions;
+export const { selectSearchFilters } = searchSlice.selectors;

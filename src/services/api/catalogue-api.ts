@@ -1,9 +1,12 @@
+import {
+  type SearchFilters,
+  toSearchParameters,
+} from '../search/search-filters';
 import { api } from './api';
 import type {
   Provider,
   SeminarDetail,
   SeminarPage,
-  SeminarSearch,
   Topic,
   Venue,
 } from './types';
@@ -22,9 +25,11 @@ export const catalogueApi = api.injectEndpoints({
       query: () => ({ url: '/provider' }),
       providesTags: ['PublicCache'],
     }),
+    // The argument is the cache key. It keeps a date preset unresolved, so that
+    // the last results are also found on the next day.
     searchSeminars: build.infiniteQuery<
       SeminarPage,
-      SeminarSearch,
+      SearchFilters,
       string | null
     >({
       infiniteQueryOptions: {
@@ -33,7 +38,7 @@ export const catalogueApi = api.injectEndpoints({
       },
       query: ({ queryArg, pageParam }) => ({
         url: '/seminars',
-        params: { ...queryArg, cursor: pageParam },
+        params: { ...toSearchParameters(queryArg), cursor: pageParam },
       }),
       providesTags: ['PublicCache', 'Search'],
     }),
