@@ -30,7 +30,6 @@ export function createBrowserServices(apiBaseUrl: string): PlatformServices {
     locale: {
       getLanguageCodes: () =>
         navigator.languages.map(tag => new Intl.Locale(tag).language),
-      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     appearance: { setColorScheme },
     splashScreen: { hide: async () => {} },

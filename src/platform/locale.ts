@@ -1,6 +1,4 @@
 export interface DeviceLocale {
   /** ISO 639-1 codes in the user's order of preference, such as `['de', 'en']`. */
   getLanguageCodes(): string[];
-  /** IANA name, such as `Europe/Berlin`. */
-  getTimeZone(): string;
 }

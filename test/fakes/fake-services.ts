@@ -54,7 +54,6 @@ export function createFakeServices() {
     connectivity: createFakeConnectivity(),
     locale: {
       getLanguageCodes: jest.fn(() => ['en']),
-      getTimeZone: jest.fn(() => 'Europe/Berlin'),
     },
     appearance: { setColorScheme: jest.fn() },
     splashScreen: { hide: jest.fn(async () => {}) },

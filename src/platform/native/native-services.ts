@@ -1,6 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import BootSplash from 'react-native-bootsplash';
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getLocales } from 'react-native-localize';
 
 import type { PlatformServices } from '../platform-services';
 import { nativeAppearance } from './appearance';
@@ -37,7 +37,6 @@ export function createNativeServices(
     connectivity: createConnectivity(),
     locale: {
       getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
-      getTimeZone,
     },
     appearance: nativeAppearance,
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
