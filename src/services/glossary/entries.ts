@@ -1,6 +1,6 @@
 import type { Language } from '../../i18n/language';
 import type { Schemas } from '../api/types';
-import { foldText } from './text-folding';
+import { foldText } from '../../utils/text-folding';
 
 /** The fields that the bundled terms share with the rows of `GET /glossary`. */
 export type GlossaryRow = Omit<Schemas['GlossaryTermPublic'], 'updatedAt'>;

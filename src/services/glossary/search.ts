@@ -1,7 +1,7 @@
 import Fuse from 'fuse.js';
 
 import type { GlossaryEntry } from './entries';
-import { foldText } from './text-folding';
+import { foldText } from '../../utils/text-folding';
 
 interface SearchRecord {
   entry: GlossaryEntry;
