@@ -1,3 +1,4 @@
+import type { PushGateway } from '../src/platform/push-gateway';
 import { startSync } from '../src/redux/start-sync';
 import { type AppStore, createStore } from '../src/redux/store';
 import { TOKENS_KEY } from '../src/services/auth/token-store';
@@ -18,6 +19,7 @@ export interface TestStoreOptions {
   /** Pass the services of an earlier store to simulate a restart. */
   services?: FakeServices;
   isServerDown?: boolean;
+  pushGateway?: PushGateway;
 }
 
 const openStores: AppStore[] = [];
@@ -51,6 +53,7 @@ export async function createTestStore({
   replies = {},
   services = createFakeServices(),
   isServerDown = false,
+  pushGateway,
 }: TestStoreOptions = {}) {
   const server = createFakeServer();
   server.reply({ ...buildDefaultReplies(), ...replies });
@@ -65,6 +68,7 @@ export async function createTestStore({
   const store = await createStore(services, {
     httpAdapter: server.adapter,
     createSocket: socket.createSocket,
+    createPushGateway: pushGateway && (() => pushGateway),
   });
   openStores.push(store);
   return { store, services, server, socket };

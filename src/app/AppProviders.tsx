@@ -31,9 +31,15 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
 }
 
 function SettingsProvider({ children }: { children: ReactNode }) {
-  const { locale } = useServices();
-  const language = useAppSelector(state => selectLanguage(state, locale));
+  const services = useServices();
+  const language = useAppSelector(state =>
+    selectLanguage(state, services.locale),
+  );
   const appearance = useAppSelector(selectAppearance);
+
+  useEffect(() => {
+    services.appearance.setColorScheme(appearance);
+  }, [services, appearance]);
 
   return (
     <UiProviders language={language} appearance={appearance}>

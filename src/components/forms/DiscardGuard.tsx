@@ -24,13 +24,16 @@ export function DiscardGuard({ onBack }: DiscardGuardProps) {
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [isConfirmed, setIsConfirmed] = useState(false);
 
-  usePreventRemove(dirty && !submitSucceeded, ({ data: { action } }) => {
-    if (onBack && ['GO_BACK', 'POP'].includes(action.type)) {
-      onBack();
-    } else {
-      setBlockedAction(action);
-    }
-  });
+  usePreventRemove(
+    Boolean(dirty) && !submitSucceeded,
+    ({ data: { action } }) => {
+      if (onBack && ['GO_BACK', 'POP'].includes(action.type)) {
+        onBack();
+      } else {
+        setBlockedAction(action);
+      }
+    },
+  );
 
   return (
     <ConfirmationSheet

@@ -5,8 +5,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLanguage } from '../../hooks/useLanguage';
-import { toBerlinDate } from '../../utils/berlin-time';
-import { formatDate, formatTime } from '../../utils/date-format';
+import { formatTimeOrDate } from '../../utils/date-format';
 import { Banner } from './Banner';
 
 interface OfflineBannerProps {
@@ -22,19 +21,18 @@ export function OfflineBanner({ updatedAt, style }: OfflineBannerProps) {
   const isOffline = useIsOffline();
   useAnnouncement(isOffline ? t('errors.offline') : undefined);
 
-  function describeAge(time: number) {
-    const isToday = toBerlinDate(time) === toBerlinDate(Date.now());
-    return t('errors.updatedAt', {
-      time: isToday ? formatTime(time) : formatDate(time, language),
-    });
-  }
-
   return isOffline ? (
     <Banner
       tone="warning"
       icon={WifiOff}
       message={t('errors.offline')}
-      detail={updatedAt ? describeAge(updatedAt) : undefined}
+      detail={
+        updatedAt
+          ? t('errors.updatedAt', {
+              time: formatTimeOrDate(updatedAt, language),
+            })
+          : undefined
+      }
       style={style}
     />
   ) : null;

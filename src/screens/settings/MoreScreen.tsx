@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -22,6 +21,7 @@ import { useServices } from '../../platform/ServicesProvider';
 import { useAppDispatch } from '../../redux/hooks';
 import { signOut } from '../../services/auth/session-thunks';
 import { spacing } from '../../themes/metrics';
+import { NotificationsMenuRow } from '../notifications/NotificationsMenuRow';
 import { ProfileCard, SignInCard } from './AccountCards';
 import { DisplaySettings } from './DisplaySettings';
 
@@ -51,11 +51,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
             label={t('settings.glossary')}
             onPress={() => navigation.navigate('Glossary')}
           />
-          <MenuRow
-            icon={Bell}
-            label={t('settings.notifications')}
-            onPress={() => navigation.navigate('Notifications')}
-          />
+          <NotificationsMenuRow />
           <MenuRow
             icon={MessageSquare}
             label={t('settings.feedback.title')}
