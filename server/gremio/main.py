@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn gremio.main:app`."""
 
+import gc
 import logging
 
 from gremio.app import create_app
@@ -16,3 +17,8 @@ app = create_app(
     mail_sender=SmtpMailSender(settings),
     weather_client=CachedWeatherClient(OpenMeteoClient(settings.weather_api_url)),
 )
+
+# Requests allocate many short-lived objects. Collecting less often, and never scanning what
+# start-up created, lowers the CPU time of a search.
+gc.freeze()
+gc.set_threshold(10_000)

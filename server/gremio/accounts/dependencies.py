@@ -11,7 +11,6 @@ from gremio.accounts.login_sessions import authenticate
 from gremio.accounts.models import UserAccount
 from gremio.accounts.tokens import TokenClaims
 from gremio.database import DatabaseSession
-from gremio.settings import AppSettings
 
 _IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
@@ -21,18 +20,23 @@ BearerToken = Annotated[
 
 
 async def get_current_claims(
-    session: DatabaseSession, settings: AppSettings, token: BearerToken
+    request: Request, session: DatabaseSession, token: BearerToken
 ) -> TokenClaims:
     if token is None:
         raise NotAuthenticatedError
-    return await authenticate(session=session, settings=settings, access_token=token)
+    return await authenticate(
+        session=session, settings=request.app.state.settings, access_token=token
+    )
 
 
 CurrentClaims = Annotated[TokenClaims, Depends(get_current_claims)]
 
 
-async def get_current_user_id(claims: CurrentClaims) -> UUID:
-    return claims.user_id
+async def get_current_user_id(
+    request: Request, session: DatabaseSession, token: BearerToken
+) -> UUID:
+    # A direct call: each level of dependencies costs time on every authenticated request.
+    return (await get_current_claims(request, session, token)).user_id
 
 
 async def get_current_user(session: DatabaseSession, claims: CurrentClaims) -> UserAccount:
@@ -43,12 +47,12 @@ async def get_current_user(session: DatabaseSession, claims: CurrentClaims) -> U
 
 
 async def get_optional_user_id(
-    session: DatabaseSession, settings: AppSettings, token: BearerToken
+    request: Request, session: DatabaseSession, token: BearerToken
 ) -> UUID | None:
     """Return None without a token. A bad token is still a 401, so that the app refreshes it."""
     if token is None:
         return None
-    return (await get_current_claims(session, settings, token)).user_id
+    return await get_current_user_id(request, session, token)
 
 
 async def get_client_address(request: Request) -> str:

@@ -42,10 +42,7 @@ async def test_killing_one_of_two_processes_loses_and_duplicates_no_booking(sess
     all_headers = await sign_in_new_users(session, settings, 60)
     async with AsyncExitStack() as stack:
         killed, surviving = [
-            await stack.enter_async_context(
-                run_api_process(settings, app_arguments=("gremio.main:app",))
-            )
-            for _ in range(2)
+            await stack.enter_async_context(run_api_process(settings)) for _ in range(2)
         ]
         clients = [
             await stack.enter_async_context(create_client(api.url)) for api in (killed, surviving)
