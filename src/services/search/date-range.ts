@@ -30,13 +30,10 @@ export function resolveDateRange(range: DateRange | null): DateBounds {
 export function setDateBound(
   range: DateRange | null,
   bound: keyof DateBounds,
-  date: string | null,
-): DateBounds | null {
+  date: string,
+): DateBounds {
   const bounds = { ...resolveDateRange(range), [bound]: date };
   const { from, to } = bounds;
-  if (!from && !to) {
-    return null;
-  }
   return { from, to: from && to && from > to ? null : to };
 }
 

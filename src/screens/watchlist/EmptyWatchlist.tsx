@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useTranslation } from 'react-i18next';
+
+import { SeminarListSkeleton } from '../../components/cards/SeminarListSkeleton';
+import { EmptyState } from '../../components/states/EmptyState';
+import { ErrorState } from '../../components/states/ErrorState';
+import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { useIsSignedIn } from '../../hooks/useIsSignedIn';
+import { getErrorText } from '../../services/api/error-text';
+import type { Watchlist } from './useWatchlist';
+
+/** An account's list counts as empty only after the server has said so. */
+export function EmptyWatchlist({ watchlist }: { watchlist: Watchlist }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
+
+  if (isSignedIn && watchlist.syncedAt === null) {
+    return watchlist.error ? (
+      <ErrorState
+        message={getErrorText(watchlist.error, t)}
+        isRetrying={watchlist.isFetching}
+        onRetry={watchlist.refetch}
+      />
+    ) : (
+      <SeminarListSkeleton cardCount={3} />
+    );
+  }
+
+  return (
+    <>
+      <OfflineBanner />
+      <EmptyState
+        icon={Bookmark}
+        title={t('watchlist.empty.title')}
+        message={t('watchlist.empty.message')}
+        action={{
+          label: t('watchlist.empty.action'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { SeminarCard } from '../../components/cards/SeminarCard';
+import { useLiveSeminar } from '../../hooks/useLiveSeminar';
+import { useAppDispatch } from '../../redux/hooks';
+import { seminarsReceived } from '../../redux/slices/seminar-summaries-slice';
+import type { SeminarSummary } from '../../services/api/types';
+import { isPastOrCancelled } from '../../services/watchlist/watchlist-rules';
+import { WatchlistButton } from './WatchlistButton';
+
+interface WatchableSeminarCardProps {
+  seminar: SeminarSummary;
+}
+
+/** A live card with a bookmark, which opens its seminar. */
+export const WatchableSeminarCard = memo(function WatchableSeminarCardContent({
+  seminar: listedSeminar,
+}: WatchableSeminarCardProps) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const seminar = useLiveSeminar(listedSeminar);
+
+  function openSeminar() {
+    // The bounded cache may have dropped the summary that the seminar page starts from.
+    dispatch(seminarsReceived([seminar]));
+    navigation.navigate('SeminarDetail', { seminarId: seminar.id });
+  }
+
+  return (
+    <SeminarCard
+      seminar={seminar}
+      onPress={openSeminar}
+      isGreyedOut={isPastOrCancelled(seminar)}
+      accessory={<WatchlistButton seminar={seminar} variant="plain" />}
+    />
+  );
+});
