@@ -1,0 +1,162 @@
+import {
+  getButton,
+  getHeading,
+  getSeminarCard,
+  setBookingStatus,
+} from './support/bookings';
+import { expect, test } from './support/fixtures';
+
+test('check 6: reserving adds a reserved row to My Seminars', async ({ page, app, sql, createAccount, createSeminar }) => {
+  const seminar = await createSeminar();
+  await app.signIn(await createAccount());
+  await app.openSeminar(seminar.code);
+
+  await getButton(page, 'Reserve').click();
+  await page.getByRole('switch', { name: 'I arrive the night before' }).click();
+  await page.getByLabel('Note to the provider').fill('Step-free room, please');
+  await getButton(page, 'Confirm reservation').click();
+
+  await expect(page.getByRole('radio', { name: 'Reserved · 1' })).toBeChecked();
+  await expect(getSeminarCard(page, seminar)).toContainText('Reserved');
+  expect(
+    await sql(
+      'SELECT status, needs_hotel, arrive_prev_day, note FROM booking WHERE seminar_id = $1',
+      [seminar.id],
+    ),
+  ).toEqual([
+    { status: 'reserved', needs_hotel: true, arrive_prev_day: true, note: 'Step-free room, please' },
+  ]);
+});
+
+test('check 7: the chip changes to pending on Book now, and to booked by SQL', async ({ page, app, sql, createAccount, createSeminar, createBooking }) => {
+  const account = await createAccount();
+  const seminar = await createSeminar();
+  const booking = await createBooking({ account, seminar });
+  await app.signIn(account);
+  await app.openTab('MySeminars');
+
+  await page.getByRole('button', { name: 'Book now' }).click();
+  await expect(page.getByRole('radio', { name: 'Booked · 1' })).toBeChecked();
+  await expect(getSeminarCard(page, seminar)).toContainText('Pending confirmation');
+  await setBookingStatus(sql, booking, 'booked');
+
+  await expect(getSeminarCard(page, seminar)).toContainText('Booked');
+});
+
+test('Book now brings the booking into view in a long list', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+  const account = await createAccount();
+  for (let startsInDays = 10; startsInDays < 22; startsInDays++) {
+    const earlierSeminar = await createSeminar({ startsInDays });
+    await createBooking({ account, seminar: earlierSeminar, status: 'booked' });
+  }
+  const seminar = await createSeminar({ title: 'The last seminar' });
+  await createBooking({ account, seminar });
+  await app.signIn(account);
+  await app.openTab('MySeminars');
+
+  await page.getByRole('button', { name: 'Book now' }).click();
+
+  await expect(getSeminarCard(page, seminar).getByText('Pending confirmation')).toBeInViewport();
+});
+
+test('a signed-out user returns to the Booking Sheet after signing in', async ({ page, app, createAccount, createSeminar }) => {
+  const account = await createAccount();
+  const seminar = await createSeminar();
+  await app.openSeminar(seminar.code);
+
+  await getButton(page, 'Book').click();
+  await app.submitSignInForm(account);
+  await getButton(page, 'Confirm booking').click();
+
+  await expect(getSeminarCard(page, seminar)).toContainText('Pending confirmation');
+});
+
+test('the free places follow other bookings live', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+  const seminar = await createSeminar({ capacity: 1 });
+  await app.openSeminar(seminar.code);
+  await expect(page.getByText('1 of 1 places free')).toBeVisible();
+
+  await createBooking({ account: await createAccount(), seminar });
+
+  await expect(getButton(page, 'Join the waitlist')).toBeVisible();
+});
+
+test('a waiting user gets the seat that another user frees', async ({ page, app, sql, createAccount, createSeminar, createBooking }) => {
+  const seminar = await createSeminar({ capacity: 1 });
+  const otherBooking = await createBooking({ account: await createAccount(), seminar });
+  await app.signIn(await createAccount());
+  await app.openSeminar(seminar.code);
+  await getButton(page, 'Join the waitlist').click();
+  await getButton(page, 'Confirm waitlist entry').click();
+  await expect(getSeminarCard(page, seminar)).toContainText('Waitlist · no. 1');
+
+  await setBookingStatus(sql, otherBooking, 'cancelled');
+
+  await expect(getSeminarCard(page, seminar)).toContainText('Reserved');
+});
+
+test('a second attempt after a lost response opens the existing booking', async ({ page, app, sql, createAccount, createSeminar }) => {
+  const seminar = await createSeminar();
+  await app.signIn(await createAccount());
+  await app.openSeminar(seminar.code);
+  await page.route(
+    '**/bookings',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await getButton(page, 'Reserve').click();
+  const lostResponse = page.waitForEvent('requestfailed');
+  await getButton(page, 'Confirm reservation').click();
+  await lostResponse;
+
+  await getButton(page, 'Confirm reservation').click();
+
+  await expect(page.getByText('You have already signed up')).toBeVisible();
+  await expect(getHeading(page, 'Your next steps')).toBeVisible();
+  expect(await sql('SELECT 1 FROM booking WHERE seminar_id = $1', [seminar.id])).toHaveLength(1);
+});
+
+test('a cancelled firm booking stays listed with its reason', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+  const account = await createAccount();
+  const seminar = await createSeminar();
+  await createBooking({ account, seminar, status: 'booked' });
+  await app.signIn(account);
+  await app.openTab('MySeminars');
+
+  await page.getByRole('button', { name: 'More options' }).click();
+  await getButton(page, 'Cancel booking').click();
+  await expect(page.getByText('Cancellation terms')).toBeVisible();
+  await getButton(page, 'Cancel booking').click();
+
+  await expect(getSeminarCard(page, seminar)).toContainText('Cancelled');
+  await expect(page.getByText('You cancelled this booking.')).toBeVisible();
+});
+
+test('a past seminar leads on to its next date', async ({ page, app, createSeminar }) => {
+  const title = 'A course with two dates';
+  const pastSeminar = await createSeminar({ title, startsInDays: -30 });
+  const nextSeminar = await createSeminar({ title });
+  await app.openSeminar(pastSeminar.code);
+
+  await page.getByRole('button', { name: 'Next date' }).click();
+
+  await expect(getHeading(page, nextSeminar.code)).toBeVisible();
+  await expect(getButton(page, 'Reserve')).toBeEnabled();
+});
+
+test('sharing sends the title, the times, the location and the link', async ({ page, app, createSeminar }) => {
+  const seminar = await createSeminar();
+  await app.openSeminar(seminar.code);
+
+  await getButton(page, 'Share').click();
+  await getButton(page, 'Send to colleagues').click();
+
+  const shareSheet = page.getByRole('status', { name: 'Share sheet' });
+  await expect(shareSheet).toContainText(seminar.title);
+  await expect(shareSheet).toContainText('Starts 09:00, ends 16:00');
+  await expect(shareSheet).toContainText('Cologne');
+  await expect(shareSheet).toContainText(`/s/${seminar.code}`);
+});

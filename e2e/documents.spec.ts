@@ -1,0 +1,85 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getHeading } from './support/bookings';
+import { expect, test } from './support/fixtures';
+
+const REASON = 'Neu gewählt, bisher ohne Schulung';
+
+function getFirstPdfPage(page: Page) {
+  return page.getByRole('img', { name: 'PDF page 1' });
+}
+
+async function shareOpenDocument(page: Page) {
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share or print').click();
+  return (await download).suggestedFilename();
+}
+
+test('a works council member completes the resolution, shares it and books', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+  const account = await createAccount({ lastName: 'Şahin-Łukasiewicz' });
+  const seminar = await createSeminar();
+  await createBooking({ account, seminar });
+  await app.signIn(account);
+  await app.openSeminar(seminar.code);
+
+  await page.getByRole('button', { name: 'Details for the documents' }).click();
+  await page.getByRole('button', { name: 'Meeting date' }).click();
+  await page.getByLabel('Meeting date').fill('2026-03-02');
+  await page.getByLabel('Why the seminar is necessary').fill(REASON);
+  await getButton(page, 'Save').click();
+  await page.getByRole('button', { name: 'prepared resolution' }).click();
+
+  await expect(getFirstPdfPage(page)).toContainText('Şahin-Łukasiewicz');
+  await expect(getFirstPdfPage(page)).toContainText(/02\.03\.2026|2\. März 2026/);
+  await expect(getFirstPdfPage(page)).toContainText(REASON);
+  expect(await shareOpenDocument(page)).toBe(`Beschluss ${seminar.code}.pdf`);
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('button', { name: 'Book now' }).click();
+
+  await expect(page.getByText('Firm booking sent')).toBeVisible();
+});
+
+test('a disability representative needs only the employer notice', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+  const account = await createAccount({ role: 'disabilityRep' });
+  const seminar = await createSeminar();
+  await createBooking({ account, seminar });
+  await app.signIn(account);
+  await app.openSeminar(seminar.code);
+  await expect(getHeading(page, 'Your next steps')).toBeVisible();
+  await expect(page.getByText('Committee resolution')).toBeHidden();
+
+  await page.getByRole('button', { name: 'prepared notice' }).click();
+
+  await expect(getFirstPdfPage(page)).toContainText('SGB IX');
+  expect(await shareOpenDocument(page)).toBe(`Schreiben an den Arbeitgeber ${seminar.code}.pdf`);
+});
+
+test('a ticked step is stored with the account', async ({ page, app, sql, createAccount, createSeminar, createBooking }) => {
+  const account = await createAccount();
+  const seminar = await createSeminar();
+  const booking = await createBooking({ account, seminar });
+  const step = page.getByRole('checkbox', { name: 'Committee resolution' });
+  await app.signIn(account);
+  await app.openSeminar(seminar.code);
+
+  await step.click();
+
+  await expect
+    .poll(() => sql('SELECT completed_steps FROM booking WHERE id = $1', [booking.id]))
+    .toEqual([{ completed_steps: ['resolution'] }]);
+  await expect(step).toBeChecked();
+});
+
+test('a completed booking opens its certificate', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+  const account = await createAccount();
+  const seminar = await createSeminar({ startsInDays: -10 });
+  await createBooking({ account, seminar, status: 'completed' });
+  await app.signIn(account);
+  await app.openTab('MySeminars');
+
+  await getButton(page, 'Certificate').click();
+
+  await expect(getFirstPdfPage(page)).toContainText('Miriam Albrecht');
+  await expect(getFirstPdfPage(page)).toContainText(seminar.title);
+});
