@@ -27,7 +27,7 @@ export function FormSheet({
 }: FormSheetProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { submit } = useForm();
+  const form = useForm();
   const { values, initialValues, submitting, submitError, submitSucceeded } =
     useFormState();
   const { close, ...presenceProps } = useSheetPresence(onClosed);
@@ -39,6 +39,14 @@ export function FormSheet({
       closeAfterSubmit();
     }
   }, [submitSucceeded]);
+
+  // The fields unmount while Sign In covers the sheet, and react-final-form resets an unregistered field.
+  useEffect(() => {
+    const unregisterFunctions = Object.keys(form.getState().values).map(name =>
+      form.registerField(name, () => {}, {}),
+    );
+    return () => unregisterFunctions.forEach(unregister => unregister());
+  }, [form]);
 
   function handleCloseRequest() {
     // The outcome of a running request would otherwise go unreported.
@@ -75,7 +83,7 @@ export function FormSheet({
               label={submitLabel ?? t('bookings.form.save')}
               isDisabled={isOffline}
               isLoading={submitting || submitSucceeded}
-              onPress={submit}
+              onPress={form.submit}
             />
           </>
         )
