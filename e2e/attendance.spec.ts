@@ -7,12 +7,21 @@ function toCalendarTime(time: Date) {
   return time.toISOString().replace(/[-:]|\.\d+/g, '');
 }
 
-test('check 8: unlocking the profile reveals the unlocked participants only', async ({ page, app, sql, createAccount, createSeminar, createBooking }) => {
+test('check 8: unlocking the profile reveals the unlocked participants only', async ({
+  page,
+  app,
+  sql,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const seminar = await createSeminar();
   const account = await createAccount();
   const unlockedAccount = await createAccount({ firstName: 'Ulla' });
   const lockedAccount = await createAccount({ firstName: 'Lothar' });
-  await sql('UPDATE user_account SET profile_unlocked = true WHERE id = $1', [unlockedAccount.id]);
+  await sql('UPDATE user_account SET profile_unlocked = true WHERE id = $1', [
+    unlockedAccount.id,
+  ]);
   for (const attendee of [account, unlockedAccount, lockedAccount]) {
     await createBooking({ account: attendee, seminar, status: 'booked' });
   }
@@ -30,7 +39,13 @@ test('check 8: unlocking the profile reveals the unlocked participants only', as
   await expect(page.getByText('Lothar')).toBeHidden();
 });
 
-test('check 10: the calendar gets the times, and the maps app the address', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('check 10: the calendar gets the times, and the maps app the address', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar({ city: 'Munich' });
   await createBooking({ account, seminar, status: 'booked' });
@@ -46,10 +61,18 @@ test('check 10: the calendar gets the times, and the maps app the address', asyn
   expect(event).toContain(`DTSTART:${toCalendarTime(seminar.startAt)}`);
   expect(event).toContain(`DTEND:${toCalendarTime(seminar.endAt)}`);
   expect(event).toContain(seminar.code);
-  await expect(page.getByRole('status', { name: 'Maps' }).getByRole('link')).toHaveText(address);
+  await expect(
+    page.getByRole('status', { name: 'Maps' }).getByRole('link'),
+  ).toHaveText(address);
 });
 
-test('a booked online seminar opens its link', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('a booked online seminar opens its link', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar({ format: 'online' });
   await createBooking({ account, seminar, status: 'booked' });
@@ -58,5 +81,7 @@ test('a booked online seminar opens its link', async ({ page, app, createAccount
 
   await getButton(page, 'Join online').click();
 
-  await expect(page.getByRole('status', { name: 'Browser' }).getByRole('link')).toHaveAttribute('href', seminar.onlineLink);
+  await expect(
+    page.getByRole('status', { name: 'Browser' }).getByRole('link'),
+  ).toHaveAttribute('href', seminar.onlineLink);
 });

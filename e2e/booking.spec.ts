@@ -6,7 +6,13 @@ import {
 } from './support/bookings';
 import { expect, test } from './support/fixtures';
 
-test('check 6: reserving adds a reserved row to My Seminars', async ({ page, app, sql, createAccount, createSeminar }) => {
+test('check 6: reserving adds a reserved row to My Seminars', async ({
+  page,
+  app,
+  sql,
+  createAccount,
+  createSeminar,
+}) => {
   const seminar = await createSeminar();
   await app.signIn(await createAccount());
   await app.openSeminar(seminar.code);
@@ -24,11 +30,23 @@ test('check 6: reserving adds a reserved row to My Seminars', async ({ page, app
       [seminar.id],
     ),
   ).toEqual([
-    { status: 'reserved', needs_hotel: true, arrive_prev_day: true, note: 'Step-free room, please' },
+    {
+      status: 'reserved',
+      needs_hotel: true,
+      arrive_prev_day: true,
+      note: 'Step-free room, please',
+    },
   ]);
 });
 
-test('check 7: the chip changes to pending on Book now, and to booked by SQL', async ({ page, app, sql, createAccount, createSeminar, createBooking }) => {
+test('check 7: the chip changes to pending on Book now, and to booked by SQL', async ({
+  page,
+  app,
+  sql,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar();
   const booking = await createBooking({ account, seminar });
@@ -37,13 +55,21 @@ test('check 7: the chip changes to pending on Book now, and to booked by SQL', a
 
   await page.getByRole('button', { name: 'Book now' }).click();
   await expect(page.getByRole('radio', { name: 'Booked · 1' })).toBeChecked();
-  await expect(getSeminarCard(page, seminar)).toContainText('Pending confirmation');
+  await expect(getSeminarCard(page, seminar)).toContainText(
+    'Pending confirmation',
+  );
   await setBookingStatus(sql, booking, 'booked');
 
   await expect(getSeminarCard(page, seminar)).toContainText('Booked');
 });
 
-test('Book now brings the booking into view in a long list', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('Book now brings the booking into view in a long list', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount();
   for (let startsInDays = 10; startsInDays < 22; startsInDays++) {
     const earlierSeminar = await createSeminar({ startsInDays });
@@ -56,10 +82,17 @@ test('Book now brings the booking into view in a long list', async ({ page, app,
 
   await page.getByRole('button', { name: 'Book now' }).click();
 
-  await expect(getSeminarCard(page, seminar).getByText('Pending confirmation')).toBeInViewport();
+  await expect(
+    getSeminarCard(page, seminar).getByText('Pending confirmation'),
+  ).toBeInViewport();
 });
 
-test('a signed-out user returns to the Booking Sheet after signing in', async ({ page, app, createAccount, createSeminar }) => {
+test('a signed-out user returns to the Booking Sheet after signing in', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar();
   await app.openSeminar(seminar.code);
@@ -68,10 +101,18 @@ test('a signed-out user returns to the Booking Sheet after signing in', async ({
   await app.submitSignInForm(account);
   await getButton(page, 'Confirm booking').click();
 
-  await expect(getSeminarCard(page, seminar)).toContainText('Pending confirmation');
+  await expect(getSeminarCard(page, seminar)).toContainText(
+    'Pending confirmation',
+  );
 });
 
-test('the free places follow other bookings live', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('the free places follow other bookings live', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const seminar = await createSeminar({ capacity: 1 });
   await app.openSeminar(seminar.code);
   await expect(page.getByText('1 of 1 places free')).toBeVisible();
@@ -81,9 +122,19 @@ test('the free places follow other bookings live', async ({ page, app, createAcc
   await expect(getButton(page, 'Join the waitlist')).toBeVisible();
 });
 
-test('a waiting user gets the seat that another user frees', async ({ page, app, sql, createAccount, createSeminar, createBooking }) => {
+test('a waiting user gets the seat that another user frees', async ({
+  page,
+  app,
+  sql,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const seminar = await createSeminar({ capacity: 1 });
-  const otherBooking = await createBooking({ account: await createAccount(), seminar });
+  const otherBooking = await createBooking({
+    account: await createAccount(),
+    seminar,
+  });
   await app.signIn(await createAccount());
   await app.openSeminar(seminar.code);
   await getButton(page, 'Join the waitlist').click();
@@ -95,7 +146,13 @@ test('a waiting user gets the seat that another user frees', async ({ page, app,
   await expect(getSeminarCard(page, seminar)).toContainText('Reserved');
 });
 
-test('a second attempt after a lost response opens the existing booking', async ({ page, app, sql, createAccount, createSeminar }) => {
+test('a second attempt after a lost response opens the existing booking', async ({
+  page,
+  app,
+  sql,
+  createAccount,
+  createSeminar,
+}) => {
   const seminar = await createSeminar();
   await app.signIn(await createAccount());
   await app.openSeminar(seminar.code);
@@ -116,10 +173,18 @@ test('a second attempt after a lost response opens the existing booking', async 
 
   await expect(page.getByText('You have already signed up')).toBeVisible();
   await expect(getHeading(page, 'Your next steps')).toBeVisible();
-  expect(await sql('SELECT 1 FROM booking WHERE seminar_id = $1', [seminar.id])).toHaveLength(1);
+  expect(
+    await sql('SELECT 1 FROM booking WHERE seminar_id = $1', [seminar.id]),
+  ).toHaveLength(1);
 });
 
-test('a cancelled firm booking stays listed with its reason', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('a cancelled firm booking stays listed with its reason', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar();
   await createBooking({ account, seminar, status: 'booked' });
@@ -135,7 +200,11 @@ test('a cancelled firm booking stays listed with its reason', async ({ page, app
   await expect(page.getByText('You cancelled this booking.')).toBeVisible();
 });
 
-test('a past seminar leads on to its next date', async ({ page, app, createSeminar }) => {
+test('a past seminar leads on to its next date', async ({
+  page,
+  app,
+  createSeminar,
+}) => {
   const title = 'A course with two dates';
   const pastSeminar = await createSeminar({ title, startsInDays: -30 });
   const nextSeminar = await createSeminar({ title });
@@ -147,7 +216,11 @@ test('a past seminar leads on to its next date', async ({ page, app, createSemin
   await expect(getButton(page, 'Reserve')).toBeEnabled();
 });
 
-test('sharing sends the title, the times, the location and the link', async ({ page, app, createSeminar }) => {
+test('sharing sends the title, the times, the location and the link', async ({
+  page,
+  app,
+  createSeminar,
+}) => {
   const seminar = await createSeminar();
   await app.openSeminar(seminar.code);
 

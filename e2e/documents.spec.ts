@@ -15,7 +15,13 @@ async function shareOpenDocument(page: Page) {
   return (await download).suggestedFilename();
 }
 
-test('a works council member completes the resolution, shares it and books', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('a works council member completes the resolution, shares it and books', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount({ lastName: 'Şahin-Łukasiewicz' });
   const seminar = await createSeminar();
   await createBooking({ account, seminar });
@@ -30,7 +36,9 @@ test('a works council member completes the resolution, shares it and books', asy
   await page.getByRole('button', { name: 'prepared resolution' }).click();
 
   await expect(getFirstPdfPage(page)).toContainText('Şahin-Łukasiewicz');
-  await expect(getFirstPdfPage(page)).toContainText(/02\.03\.2026|2\. März 2026/);
+  await expect(getFirstPdfPage(page)).toContainText(
+    /02\.03\.2026|2\. März 2026/,
+  );
   await expect(getFirstPdfPage(page)).toContainText(REASON);
   expect(await shareOpenDocument(page)).toBe(`Beschluss ${seminar.code}.pdf`);
 
@@ -40,7 +48,13 @@ test('a works council member completes the resolution, shares it and books', asy
   await expect(page.getByText('Firm booking sent')).toBeVisible();
 });
 
-test('a disability representative needs only the employer notice', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('a disability representative needs only the employer notice', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount({ role: 'disabilityRep' });
   const seminar = await createSeminar();
   await createBooking({ account, seminar });
@@ -52,10 +66,19 @@ test('a disability representative needs only the employer notice', async ({ page
   await page.getByRole('button', { name: 'prepared notice' }).click();
 
   await expect(getFirstPdfPage(page)).toContainText('SGB IX');
-  expect(await shareOpenDocument(page)).toBe(`Schreiben an den Arbeitgeber ${seminar.code}.pdf`);
+  expect(await shareOpenDocument(page)).toBe(
+    `Schreiben an den Arbeitgeber ${seminar.code}.pdf`,
+  );
 });
 
-test('a ticked step is stored with the account', async ({ page, app, sql, createAccount, createSeminar, createBooking }) => {
+test('a ticked step is stored with the account', async ({
+  page,
+  app,
+  sql,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar();
   const booking = await createBooking({ account, seminar });
@@ -66,12 +89,20 @@ test('a ticked step is stored with the account', async ({ page, app, sql, create
   await step.click();
 
   await expect
-    .poll(() => sql('SELECT completed_steps FROM booking WHERE id = $1', [booking.id]))
+    .poll(() =>
+      sql('SELECT completed_steps FROM booking WHERE id = $1', [booking.id]),
+    )
     .toEqual([{ completed_steps: ['resolution'] }]);
   await expect(step).toBeChecked();
 });
 
-test('a completed booking opens its certificate', async ({ page, app, createAccount, createSeminar, createBooking }) => {
+test('a completed booking opens its certificate', async ({
+  page,
+  app,
+  createAccount,
+  createSeminar,
+  createBooking,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar({ startsInDays: -10 });
   await createBooking({ account, seminar, status: 'completed' });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type {
   Booking,
@@ -45,7 +45,6 @@ export async function renderSeminar({
 
 /** Presses the button once it is on screen, and lets the server reply. */
 export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  fireEvent.press(await screen.findByRole('button', { name }));
   await flushReplies();
 }

@@ -1,7 +1,17 @@
 import { getButton, publishDemoMedia } from '../support/bookings';
 import { expect, test } from '../support/screenshot-fixtures';
 
-test('media', async ({ page, context, app, t, sql, createAccount, createSeminar, createBooking, captureScreen }) => {
+test('media', async ({
+  page,
+  context,
+  app,
+  t,
+  sql,
+  createAccount,
+  createSeminar,
+  createBooking,
+  captureScreen,
+}) => {
   const account = await createAccount();
   const seminar = await createSeminar({ startsInDays: -10 });
   await createBooking({ account, seminar, status: 'completed' });

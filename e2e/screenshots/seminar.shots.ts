@@ -3,7 +3,14 @@ import { expect, test } from '../support/screenshot-fixtures';
 
 const FULL_PAGE = { height: 2300 };
 
-test('signed out', async ({ page, context, app, t, createSeminar, captureScreen }) => {
+test('signed out', async ({
+  page,
+  context,
+  app,
+  t,
+  createSeminar,
+  captureScreen,
+}) => {
   async function openSeminar(code: string) {
     await app.openSeminar(code);
     await expect(getHeading(page, t('seminar.speakers'))).toBeVisible();
@@ -17,11 +24,17 @@ test('signed out', async ({ page, context, app, t, createSeminar, captureScreen 
   await captureScreen('share');
   await getButton(page, t('common.close')).click();
 
-  await page.evaluate(() => localStorage.setItem('preview.permission.calendar', 'denied'));
+  await page.evaluate(() =>
+    localStorage.setItem('preview.permission.calendar', 'denied'),
+  );
   await getButton(page, t('seminar.calendar.add')).click();
   await captureScreen('calendar-denied');
 
-  const onlineSeminar = await createSeminar({ title: LONG_TITLE, format: 'online', capacity: 2 });
+  const onlineSeminar = await createSeminar({
+    title: LONG_TITLE,
+    format: 'online',
+    capacity: 2,
+  });
   for (const [stateName, code] of [
     ['online', onlineSeminar.code],
     ['full', 'AZ-1801'],
@@ -54,10 +67,26 @@ test('without data', async ({ page, app, t, captureScreen }) => {
   await captureScreen('error');
 });
 
-test('with a booking', async ({ page, app, t, sql, createAccount, createSeminar, createBooking, captureScreen }) => {
+test('with a booking', async ({
+  page,
+  app,
+  t,
+  sql,
+  createAccount,
+  createSeminar,
+  createBooking,
+  captureScreen,
+}) => {
   const account = await createAccount();
-  const colleague = await createAccount({ firstName: 'Deniz', lastName: 'Şahin-Łukasiewicz', role: 'disabilityRep' });
-  await sql('UPDATE user_account SET profile_unlocked = true WHERE id = ANY($1)', [[account.id, colleague.id]]);
+  const colleague = await createAccount({
+    firstName: 'Deniz',
+    lastName: 'Şahin-Łukasiewicz',
+    role: 'disabilityRep',
+  });
+  await sql(
+    'UPDATE user_account SET profile_unlocked = true WHERE id = ANY($1)',
+    [[account.id, colleague.id]],
+  );
   await app.signIn(account);
 
   for (const [stateName, status, seminarFields] of [

@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildBooking, buildTime, buildUpdatedAt } from '../../../test/builders';
+import {
+  buildBooking,
+  buildTime,
+  buildUpdatedAt,
+} from '../../../test/builders';
 import { fail } from '../../../test/fakes/fake-server';
 import { pressButton, renderSeminar } from '../../../test/render-seminar';
 
@@ -8,7 +12,12 @@ test('editing sends only the changed answers, and shows them', async () => {
   const route = 'PATCH /bookings/booking-1';
   const { server } = await renderSeminar({
     booking: { note: 'Vegetarian' },
-    replies: { [route]: buildBooking({ needsHotel: false, updatedAt: buildUpdatedAt(2) }) },
+    replies: {
+      [route]: buildBooking({
+        needsHotel: false,
+        updatedAt: buildUpdatedAt(2),
+      }),
+    },
   });
   await pressButton(/Hotel and note/);
   fireEvent.press(screen.getByRole('switch', { name: 'I need a hotel room' }));
@@ -20,11 +29,18 @@ test('editing sends only the changed answers, and shows them', async () => {
 });
 
 test('after the start the answers are read-only and the booking cannot be cancelled', async () => {
-  await renderSeminar({ seminar: { startAt: buildTime(-1) }, booking: { status: 'booked' } });
+  await renderSeminar({
+    seminar: { startAt: buildTime(-1) },
+    booking: { status: 'booked' },
+  });
 
   expect(screen.getByText('Hotel room requested')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Hotel and note/ })).toBeNull();
-  expect(screen.queryByRole('button', { name: 'Cancel booking' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /Hotel and note/ }),
+  ).not.toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: 'Cancel booking' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('cancelling a firm booking shows the terms', async () => {
@@ -38,11 +54,15 @@ test('cancelling a firm booking shows the terms', async () => {
 test('a failed cancellation is reported in the question', async () => {
   await renderSeminar({
     booking: {},
-    replies: { 'POST /bookings/booking-1/cancel': fail(503, 'service_unavailable') },
+    replies: {
+      'POST /bookings/booking-1/cancel': fail(503, 'service_unavailable'),
+    },
   });
   await pressButton('Cancel reservation');
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Cancel reservation' }).at(-1));
+  fireEvent.press(
+    screen.getAllByRole('button', { name: 'Cancel reservation' }).at(-1),
+  );
 
   expect(await screen.findByText(/service is busy/)).toBeOnTheScreen();
 });

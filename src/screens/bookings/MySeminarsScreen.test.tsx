@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { buildBooking, buildSeminar, buildTime, buildUpdatedAt } from '../../../test/builders';
+import {
+  buildBooking,
+  buildSeminar,
+  buildTime,
+  buildUpdatedAt,
+} from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
 import { flushReplies, renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/render-seminar';
@@ -55,13 +60,15 @@ test('a segment lists its own bookings, with the waitlist position', async () =>
   fireEvent.press(screen.getByRole('radio', { name: 'Booked · 1' }));
 
   expect(await screen.findByText('Pending confirmation')).toBeOnTheScreen();
-  expect(screen.queryByText('Waitlist · no. 2')).toBeNull();
+  expect(screen.queryByText('Waitlist · no. 2')).not.toBeOnTheScreen();
 });
 
 test('Book now sends one request and switches to Booked', async () => {
   const reply = createDeferredReply();
   const route = 'POST /bookings/booking-1/confirm';
-  const { server } = await renderBookings([buildBooking()], { [route]: reply.promise });
+  const { server } = await renderBookings([buildBooking()], {
+    [route]: reply.promise,
+  });
 
   await pressButton(/Book now/);
   await pressButton(/Book now/);
@@ -94,9 +101,16 @@ test('offline, the list stays and Book now is disabled', async () => {
 
 test('a live change of status is announced', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
-  const { socket } = await renderBookings([buildBooking({ status: 'pendingConfirmation' })]);
+  const { socket } = await renderBookings([
+    buildBooking({ status: 'pendingConfirmation' }),
+  ]);
 
-  act(() => socket.send('booking:updated', buildBooking({ status: 'booked', updatedAt })));
+  act(() =>
+    socket.send(
+      'booking:updated',
+      buildBooking({ status: 'booked', updatedAt }),
+    ),
+  );
   await flushReplies();
 
   expect(announce).toHaveBeenCalledWith('Labour law basics: Booked');
@@ -114,7 +128,13 @@ test('one live event renders one row', async () => {
   const { socket } = await renderBookings(bookings);
   renderCard.mockClear();
 
-  act(() => socket.send('booking:updated', { ...bookings[1], status: 'booked', updatedAt }));
+  act(() =>
+    socket.send('booking:updated', {
+      ...bookings[1],
+      status: 'booked',
+      updatedAt,
+    }),
+  );
   await flushReplies();
 
   const renderedIds = renderCard.mock.calls.map(([props]) => props.seminar.id);
@@ -124,7 +144,11 @@ test('one live event renders one row', async () => {
 test('cancelling asks first, and leaves the row with its reason', async () => {
   const route = 'POST /bookings/booking-1/cancel';
   const { server } = await renderBookings([buildBooking()], {
-    [route]: buildBooking({ status: 'cancelled', cancellationReason: 'user', updatedAt }),
+    [route]: buildBooking({
+      status: 'cancelled',
+      cancellationReason: 'user',
+      updatedAt,
+    }),
   });
   await pressButton(/More options/);
   await pressButton('Cancel reservation');
@@ -133,21 +157,29 @@ test('cancelling asks first, and leaves the row with its reason', async () => {
 
   await pressButton('Cancel reservation');
 
-  expect(await screen.findByText('You cancelled this booking.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You cancelled this booking.'),
+  ).toBeOnTheScreen();
 });
 
 test('a booked row adds the seminar with its address to the calendar', async () => {
-  const { services } = await renderBookings([buildBooking({ status: 'booked' })]);
+  const { services } = await renderBookings([
+    buildBooking({ status: 'booked' }),
+  ]);
 
   await pressButton('Add to calendar');
 
-  expect(services.calendar.addEvent.mock.lastCall[0].location).toBe('Hotel am Alsterkanal, Kanalweg 12, 22297 Hamburg');
+  expect(services.calendar.addEvent.mock.lastCall[0].location).toBe(
+    'Hotel am Alsterkanal, Kanalweg 12, 22297 Hamburg',
+  );
 });
 
 test('a running online seminar offers its link', async () => {
   const onlineLink = 'https://meet.example/1';
   const seminar = buildSeminar({ format: 'online', startAt: buildTime(-1) });
-  const { services } = await renderBookings([buildBooking({ status: 'booked', seminar, onlineLink })]);
+  const { services } = await renderBookings([
+    buildBooking({ status: 'booked', seminar, onlineLink }),
+  ]);
 
   await pressButton('Join online');
 

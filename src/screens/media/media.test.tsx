@@ -40,7 +40,7 @@ async function openPhoto(name) {
 test('only a completed booking has a Media section', async () => {
   const { server } = await renderCompletedSeminar('booked');
 
-  expect(screen.queryByText('Media')).toBeNull();
+  expect(screen.queryByText('Media')).not.toBeOnTheScreen();
   expect(server.listRequests(mediaRoute)).toHaveLength(0);
 });
 
@@ -76,7 +76,9 @@ describe('flipchart', () => {
     await pressButton(/Results/);
 
     expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
-    expect(services.files.download.mock.lastCall[0].url).toContain('signature=new');
+    expect(services.files.download.mock.lastCall[0].url).toContain(
+      'signature=new',
+    );
   });
 
   test('opens offline once it was downloaded', async () => {
@@ -96,7 +98,9 @@ describe('flipchart', () => {
 
     await pressButton(/Results/);
 
-    expect(await screen.findByText('This file is no longer available.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('This file is no longer available.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -123,7 +127,9 @@ describe('document', () => {
     await pressButton('Share or print');
 
     expect(services.sharing.shareFile).toHaveBeenCalledWith(
-      expect.objectContaining({ fileName: 'Teilnahmebescheinigung BR-1042.pdf' }),
+      expect.objectContaining({
+        fileName: 'Teilnahmebescheinigung BR-1042.pdf',
+      }),
       'application/pdf',
     );
   });
@@ -131,15 +137,18 @@ describe('document', () => {
   test.each([
     [null, /may be out of date/],
     [404, /no longer available/],
-  ])('a repeated download that fails with status %s shows %s', async (status, expectedText) => {
-    const { services, navigation } = await renderCompletedSeminar();
-    await pressButton('Certificate');
-    act(() => navigation.goBack());
-    await flushReplies();
-    services.files.download.mockRejectedValue(new DownloadError(status));
+  ])(
+    'a repeated download that fails with status %s shows %s',
+    async (status, expectedText) => {
+      const { services, navigation } = await renderCompletedSeminar();
+      await pressButton('Certificate');
+      act(() => navigation.goBack());
+      await flushReplies();
+      services.files.download.mockRejectedValue(new DownloadError(status));
 
-    await pressButton('Certificate');
+      await pressButton('Certificate');
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 });

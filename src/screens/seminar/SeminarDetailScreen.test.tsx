@@ -1,6 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { buildSeminar, buildSeminarDetail, buildTime, buildUpdatedAt } from '../../../test/builders';
+import {
+  buildSeminar,
+  buildSeminarDetail,
+  buildTime,
+  buildUpdatedAt,
+} from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
 import { pressButton, renderSeminar } from '../../../test/render-seminar';
 
@@ -41,14 +46,19 @@ test('an unknown code shows "Seminar not found"', async () => {
 });
 
 test('a known summary shows before the detail arrives', async () => {
-  await renderSeminar({ booking: {}, replies: { [detailRoute]: createDeferredReply().promise } });
+  await renderSeminar({
+    booking: {},
+    replies: { [detailRoute]: createDeferredReply().promise },
+  });
 
   expect(screen.getByText('Labour law basics')).toBeOnTheScreen();
-  expect(screen.queryByText('Content')).toBeNull();
+  expect(screen.queryByText('Content')).not.toBeOnTheScreen();
 });
 
 test('Retry replaces a failure with the seminar', async () => {
-  const { server, seminar } = await renderSeminar({ replies: { [detailRoute]: fail(500) } });
+  const { server, seminar } = await renderSeminar({
+    replies: { [detailRoute]: fail(500) },
+  });
   server.reply({ [detailRoute]: seminar });
 
   await pressButton('Retry');
@@ -59,48 +69,89 @@ test('Retry replaces a failure with the seminar', async () => {
 test('the free places change live', async () => {
   const { socket } = await renderSeminar();
 
-  act(() => socket.send('seminar:updated', buildSeminar({ freePlaces: 11, updatedAt: buildUpdatedAt(2) })));
+  act(() =>
+    socket.send(
+      'seminar:updated',
+      buildSeminar({ freePlaces: 11, updatedAt: buildUpdatedAt(2) }),
+    ),
+  );
 
   expect(await screen.findByText('11 of 18 places free')).toBeOnTheScreen();
 });
 
 test.each([
   ['a full seminar', { seminar: { freePlaces: 0 } }, 'Join the waitlist'],
-  ['a cancelled seminar', { seminar: { state: 'cancelled' } }, 'Find a seminar'],
-  ['a started seminar', { seminar: { startAt: buildTime(-1) } }, 'Find a seminar'],
+  [
+    'a cancelled seminar',
+    { seminar: { state: 'cancelled' } },
+    'Find a seminar',
+  ],
+  [
+    'a started seminar',
+    { seminar: { startAt: buildTime(-1) } },
+    'Find a seminar',
+  ],
   ['a reservation', { booking: {} }, 'Book now'],
-  ['a waitlist entry', { booking: { status: 'waitlisted', waitlistPosition: 3 } }, 'Waitlist · no. 3'],
-  ['a pending booking', { booking: { status: 'pendingConfirmation' } }, 'Pending confirmation'],
-  ['a confirmed booking', { booking: { status: 'booked' } }, /Starts in \d+ days/],
-  ['a completed booking', { seminar: pastDates, booking: { status: 'completed' } }, 'Certificate'],
+  [
+    'a waitlist entry',
+    { booking: { status: 'waitlisted', waitlistPosition: 3 } },
+    'Waitlist · no. 3',
+  ],
+  [
+    'a pending booking',
+    { booking: { status: 'pendingConfirmation' } },
+    'Pending confirmation',
+  ],
+  [
+    'a confirmed booking',
+    { booking: { status: 'booked' } },
+    /Starts in \d+ days/,
+  ],
+  [
+    'a completed booking',
+    { seminar: pastDates, booking: { status: 'completed' } },
+    'Certificate',
+  ],
 ])('%s replaces Reserve', async (_name, options, expectedText) => {
   await renderSeminar(options);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Reserve' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Reserve' }),
+  ).not.toBeOnTheScreen();
 });
 
 test('a cancelled booking gives its reason and allows a new reservation', async () => {
-  await renderSeminar({ booking: { status: 'cancelled', cancellationReason: 'provider' } });
+  await renderSeminar({
+    booking: { status: 'cancelled', cancellationReason: 'provider' },
+  });
 
-  expect(screen.getByText('The provider cancelled this booking.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('The provider cancelled this booking.'),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Reserve' })).toBeEnabled();
 });
 
 test('a past seminar leads on to its next date', async () => {
   const alternativeSeminars = [buildSeminar({ id: 'seminar-2' })];
-  const { navigation } = await renderSeminar({ seminar: { ...pastDates, alternativeSeminars } });
+  const { navigation } = await renderSeminar({
+    seminar: { ...pastDates, alternativeSeminars },
+  });
   expect(screen.getByText('Current dates')).toBeOnTheScreen();
 
   await pressButton(/Next date/);
 
-  expect(navigation.getCurrentRoute().params).toEqual({ seminarId: 'seminar-2' });
+  expect(navigation.getCurrentRoute().params).toEqual({
+    seminarId: 'seminar-2',
+  });
 });
 
 test('a long list of other dates unfolds', async () => {
-  const alternativeSeminars = ['Bonn', 'Kiel', 'Ulm', 'Jena', 'Trier'].map(city => buildSeminar({ id: city, city }));
+  const alternativeSeminars = ['Bonn', 'Kiel', 'Ulm', 'Jena', 'Trier'].map(
+    city => buildSeminar({ id: city, city }),
+  );
   await renderSeminar({ seminar: { alternativeSeminars } });
-  expect(screen.queryByText('Trier')).toBeNull();
+  expect(screen.queryByText('Trier')).not.toBeOnTheScreen();
 
   await pressButton('Show all 5 dates');
 

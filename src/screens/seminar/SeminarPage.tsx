@@ -20,6 +20,7 @@ import { isOver } from '../../services/catalogue/seminar-facts';
 import { AddToCalendarButton } from '../bookings/actions/AddToCalendarButton';
 import { BookingSheet } from '../bookings/forms/BookingSheet';
 import { useStatusAnnouncements } from '../bookings/useStatusAnnouncements';
+import { WatchlistButton } from '../watchlist/WatchlistButton';
 import { BookingSections } from './sections/BookingSections';
 import { DetailSections } from './sections/DetailSections';
 import { SeminarFacts } from './sections/SeminarFacts';
@@ -60,7 +61,12 @@ export function SeminarPage({ seminar, query }: SeminarPageProps) {
     <Screen>
       <StackHeader
         title={seminar.code}
-        actions={<ShareButton seminar={seminar} />}
+        actions={
+          <>
+            <ShareButton seminar={seminar} />
+            <WatchlistButton seminar={seminar} variant="muted" />
+          </>
+        }
       />
       <ScreenScrollView
         ref={scrollViewRef}

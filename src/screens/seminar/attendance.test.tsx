@@ -9,11 +9,15 @@ describe('hotel', () => {
 
   test('a three-line address reaches the maps app as one line', async () => {
     const address = 'Haus B\nKanalweg 12\n22297 Hamburg';
-    const { services } = await renderSeminar({ seminar: { hotel: { ...hotel, address } } });
+    const { services } = await renderSeminar({
+      seminar: { hotel: { ...hotel, address } },
+    });
 
     fireEvent.press(screen.getByRole('link', { name: /Kanalweg/ }));
 
-    expect(services.externalLinks.navigateToAddress).toHaveBeenCalledWith('Haus B, Kanalweg 12, 22297 Hamburg');
+    expect(services.externalLinks.navigateToAddress).toHaveBeenCalledWith(
+      'Haus B, Kanalweg 12, 22297 Hamburg',
+    );
   });
 
   test.each([
@@ -30,10 +34,12 @@ describe('hotel', () => {
   });
 
   test('without a number and a website it offers Navigate only', async () => {
-    await renderSeminar({ seminar: { hotel: { ...hotel, phone: null, website: null } } });
+    await renderSeminar({
+      seminar: { hotel: { ...hotel, phone: null, website: null } },
+    });
 
     expect(screen.getByText('Navigate')).toBeOnTheScreen();
-    expect(screen.queryByText(/^(Call|Website)$/)).toBeNull();
+    expect(screen.queryByText(/^(Call|Website)$/)).not.toBeOnTheScreen();
   });
 });
 
@@ -44,7 +50,9 @@ describe('weather', () => {
   test('a day is read out in whole degrees', async () => {
     await renderSeminar({ replies: { [route]: [day] } });
 
-    expect(await screen.findByLabelText('Monday: rain, 0 to 7 degrees')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Monday: rain, 0 to 7 degrees'),
+    ).toBeOnTheScreen();
   });
 
   test('the credit links to Open-Meteo', async () => {
@@ -52,11 +60,15 @@ describe('weather', () => {
 
     fireEvent.press(await screen.findByRole('link', { name: /Open-Meteo/ }));
 
-    expect(services.externalLinks.openUrl).toHaveBeenCalledWith('https://open-meteo.com/');
+    expect(services.externalLinks.openUrl).toHaveBeenCalledWith(
+      'https://open-meteo.com/',
+    );
   });
 
   test('a failure shows "Weather unavailable" and leaves Reserve enabled', async () => {
-    await renderSeminar({ replies: { [route]: fail(503, 'weather_unavailable') } });
+    await renderSeminar({
+      replies: { [route]: fail(503, 'weather_unavailable') },
+    });
 
     expect(await screen.findByText('Weather unavailable')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Reserve' })).toBeEnabled();
@@ -88,22 +100,37 @@ describe('calendar', () => {
 
     await pressButton('Add to calendar');
 
-    expect(screen.getByText('The calendar could not be opened.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('The calendar could not be opened.'),
+    ).toBeOnTheScreen();
   });
 });
 
 describe('participants', () => {
   const route = 'GET /seminars/seminar-1/participants';
   const replies = {
-    [route]: [{ firstName: 'Deniz', lastName: 'Yilmaz', role: 'disabilityRep', employer: 'Nordwerk AG' }],
+    [route]: [
+      {
+        firstName: 'Deniz',
+        lastName: 'Yilmaz',
+        role: 'disabilityRep',
+        employer: 'Nordwerk AG',
+      },
+    ],
   };
-  const entitledUser = { booking: { status: 'booked' }, profile: { profileUnlocked: true }, replies };
+  const entitledUser = {
+    booking: { status: 'booked' },
+    profile: { profileUnlocked: true },
+    replies,
+  };
 
   test('a booked, unlocked user sees name, role and employer', async () => {
     await renderSeminar(entitledUser);
 
     expect(await screen.findByText('Deniz Yilmaz')).toBeOnTheScreen();
-    expect(screen.getByText('Disability representative · Nordwerk AG')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Disability representative · Nordwerk AG'),
+    ).toBeOnTheScreen();
   });
 
   test.each([
@@ -112,12 +139,19 @@ describe('participants', () => {
     ['waitlisted', true],
     ['pendingConfirmation', true],
     ['cancelled', true],
-  ])('status %s with profileUnlocked %s has no section', async (status, profileUnlocked) => {
-    const { server } = await renderSeminar({ booking: { status }, profile: { profileUnlocked }, replies });
+  ])(
+    'status %s with profileUnlocked %s has no section',
+    async (status, profileUnlocked) => {
+      const { server } = await renderSeminar({
+        booking: { status },
+        profile: { profileUnlocked },
+        replies,
+      });
 
-    expect(screen.queryByText('Participants')).toBeNull();
-    expect(server.listRequests(route)).toHaveLength(0);
-  });
+      expect(screen.queryByText('Participants')).not.toBeOnTheScreen();
+      expect(server.listRequests(route)).toHaveLength(0);
+    },
+  );
 
   test('the names are never stored on the phone', async () => {
     const { services, store } = await renderSeminar(entitledUser);

@@ -16,5 +16,10 @@ test.each([
   const seminar = buildSeminar({ id: 'other', startAt: buildTime(28), endAt });
   const bookings = [buildBooking({ status, seminar })];
 
-  expect(listOverlappingBookings(bookings, buildSeminar({ startAt: buildTime(30, 8) }))).toHaveLength(expectedCount);
+  expect(
+    listOverlappingBookings(
+      bookings,
+      buildSeminar({ startAt: buildTime(30, 8) }),
+    ),
+  ).toHaveLength(expectedCount);
 });

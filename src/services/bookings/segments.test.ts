@@ -1,5 +1,10 @@
 import { buildBooking, buildSeminar, buildTime } from '../../../test/builders';
-import { countSegmentBookings, getInitialSegment, getSegment, listSegmentBookings } from './segments';
+import {
+  countSegmentBookings,
+  getInitialSegment,
+  getSegment,
+  listSegmentBookings,
+} from './segments';
 
 function buildBookingInDays(id, dayCount, overrides = {}) {
   const seminar = buildSeminar({ startAt: buildTime(dayCount) });
@@ -13,7 +18,10 @@ test.each([
   ['booked', 'booked'],
   ['completed', 'completed'],
 ])('a %s booking is under %s, also once cancelled', (status, expected) => {
-  const cancelledBooking = buildBooking({ status: 'cancelled', statusBeforeCancellation: status });
+  const cancelledBooking = buildBooking({
+    status: 'cancelled',
+    statusBeforeCancellation: status,
+  });
 
   expect(getSegment(buildBooking({ status }))).toBe(expected);
   expect(getSegment(cancelledBooking)).toBe(expected);
@@ -47,7 +55,10 @@ test('a cancelled booking does not count', () => {
 });
 
 test('starts in the first segment that has a current booking', () => {
-  const bookings = [buildBooking({ status: 'cancelled' }), buildBooking({ status: 'booked' })];
+  const bookings = [
+    buildBooking({ status: 'cancelled' }),
+    buildBooking({ status: 'booked' }),
+  ];
 
   expect(getInitialSegment(bookings)).toBe('booked');
 });

@@ -13,7 +13,11 @@ test.each([
 ])('in January, %s starts at %s', (startAt, expected) => {
   jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00Z') });
 
-  const event = buildCalendarEvent({ seminar: buildSeminar({ startAt }) }, link, t);
+  const event = buildCalendarEvent(
+    { seminar: buildSeminar({ startAt }) },
+    link,
+    t,
+  );
 
   expect(event.startAt.toISOString()).toBe(expected);
 });
@@ -21,19 +25,30 @@ test.each([
 test('a three-line address becomes one line with commas', () => {
   const hotelAddress = 'Haus B,\r\n Kanalweg 12 \n\n22297 Hamburg\n';
 
-  const event = buildCalendarEvent({ seminar: buildSeminar(), hotelAddress }, link, t);
+  const event = buildCalendarEvent(
+    { seminar: buildSeminar(), hotelAddress },
+    link,
+    t,
+  );
 
-  expect(event.location).toBe('Hotel am Alsterkanal, Haus B, Kanalweg 12, 22297 Hamburg');
+  expect(event.location).toBe(
+    'Hotel am Alsterkanal, Haus B, Kanalweg 12, 22297 Hamburg',
+  );
 });
 
 test.each([
   ['https://meet.example/1', 'https://meet.example/1'],
   [null, 'Online'],
-])('an online seminar with the link %s is located at %s', (onlineLink, expected) => {
-  const seminar = buildSeminar({ format: 'online' });
+])(
+  'an online seminar with the link %s is located at %s',
+  (onlineLink, expected) => {
+    const seminar = buildSeminar({ format: 'online' });
 
-  expect(buildCalendarEvent({ seminar, onlineLink }, link, t).location).toBe(expected);
-});
+    expect(buildCalendarEvent({ seminar, onlineLink }, link, t).location).toBe(
+      expected,
+    );
+  },
+);
 
 test('the notes hold the seminar code and its link', () => {
   const event = buildCalendarEvent({ seminar: buildSeminar() }, link, t);

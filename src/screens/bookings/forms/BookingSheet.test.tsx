@@ -1,6 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildBooking, buildSeminar, buildUpdatedAt } from '../../../../test/builders';
+import {
+  buildBooking,
+  buildSeminar,
+  buildUpdatedAt,
+} from '../../../../test/builders';
 import { fail } from '../../../../test/fakes/fake-server';
 import { flushReplies } from '../../../../test/render-app';
 import { pressButton, renderSeminar } from '../../../../test/render-seminar';
@@ -13,7 +17,10 @@ function typeNote(text) {
 }
 
 async function submitSignInForm() {
-  fireEvent.changeText(await screen.findByLabelText('Email address'), 'anna@example.org');
+  fireEvent.changeText(
+    await screen.findByLabelText('Email address'),
+    'anna@example.org',
+  );
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct-horse-42');
   await pressButton('Sign in');
 }
@@ -26,7 +33,9 @@ test('a reservation sends the answers and opens My Seminars', async () => {
 
   await pressButton('Confirm reservation');
 
-  expect(await screen.findByRole('radio', { name: 'Reserved · 1' })).toBeChecked();
+  expect(
+    await screen.findByRole('radio', { name: 'Reserved · 1' }),
+  ).toBeChecked();
   expect(server.listRequests(createRoute)[0].body).toEqual({
     seminarId: 'seminar-1',
     intent: 'reserve',
@@ -41,18 +50,26 @@ test('shows the price and the cancellation terms', async () => {
 
   await pressButton('Book');
 
-  expect(screen.getByText('Hamburg · €1,690 plus VAT and hotel')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Hamburg · €1,690 plus VAT and hotel'),
+  ).toBeOnTheScreen();
   expect(await screen.findByText(/Free of charge until/)).toBeOnTheScreen();
 });
 
 test('an online seminar neither asks for nor requests a hotel', async () => {
-  const { server } = await renderSeminar({ seminar: { format: 'online' }, replies });
+  const { server } = await renderSeminar({
+    seminar: { format: 'online' },
+    replies,
+  });
   await pressButton('Book');
-  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 
   await pressButton('Confirm booking');
 
-  expect(server.listRequests(createRoute)[0].body).toMatchObject({ intent: 'book', needsHotel: false });
+  expect(server.listRequests(createRoute)[0].body).toMatchObject({
+    intent: 'book',
+    needsHotel: false,
+  });
 });
 
 test('warns about an overlapping booking', async () => {
@@ -68,7 +85,12 @@ test('a seminar that fills up meanwhile gets a waitlist entry, not a firm bookin
   const { server, socket } = await renderSeminar({ replies });
   await pressButton('Book');
 
-  act(() => socket.send('seminar:updated', buildSeminar({ freePlaces: 0, updatedAt: buildUpdatedAt(2) })));
+  act(() =>
+    socket.send(
+      'seminar:updated',
+      buildSeminar({ freePlaces: 0, updatedAt: buildUpdatedAt(2) }),
+    ),
+  );
   await pressButton('Confirm waitlist entry');
 
   expect(server.listRequests(createRoute)[0].body.intent).toBe('reserve');
@@ -86,7 +108,9 @@ test('a note of 301 characters is refused at its field', async () => {
 });
 
 test('a failure is shown, and a second attempt sends the same note', async () => {
-  const { server } = await renderSeminar({ replies: { [createRoute]: fail(503, 'service_unavailable') } });
+  const { server } = await renderSeminar({
+    replies: { [createRoute]: fail(503, 'service_unavailable') },
+  });
   await pressButton('Reserve');
   typeNote('Vegetarian');
   await pressButton('Confirm reservation');
@@ -130,7 +154,9 @@ test('Discard closes the sheet', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  await waitFor(() => expect(screen.queryByText('Reserve a place')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Reserve a place')).not.toBeOnTheScreen(),
+  );
 });
 
 test('a signed-out user returns to the chosen sheet after signing in', async () => {
@@ -149,7 +175,7 @@ test('signing in to an account that holds the seminar shows that booking', async
   await submitSignInForm();
 
   expect(await screen.findByText('Your next steps')).toBeOnTheScreen();
-  expect(screen.queryByText('Book this seminar')).toBeNull();
+  expect(screen.queryByText('Book this seminar')).not.toBeOnTheScreen();
 });
 
 test('leaving Sign In forgets the chosen sheet', async () => {
@@ -162,7 +188,7 @@ test('leaving Sign In forgets the chosen sheet', async () => {
   await flushReplies();
 
   expect(screen.getByRole('button', { name: 'Book' })).toBeOnTheScreen();
-  expect(screen.queryByText('Book this seminar')).toBeNull();
+  expect(screen.queryByText('Book this seminar')).not.toBeOnTheScreen();
 });
 
 test('the note survives a session that ends while the sheet is open', async () => {
@@ -176,7 +202,9 @@ test('the note survives a session that ends while the sheet is open', async () =
   typeNote('Vegetarian');
   await pressButton('Confirm reservation');
   await waitFor(() =>
-    expect(screen.queryByText('Reserve a place', { includeHiddenElements: true })).toBeNull(),
+    expect(
+      screen.queryByText('Reserve a place', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
   );
 
   await submitSignInForm();

@@ -7,7 +7,8 @@ import { pressButton, renderSeminar } from '../../../../test/render-seminar';
 
 const updateRoute = 'PATCH /bookings/booking-1';
 const replies = {
-  [updateRoute]: ({ body }) => buildBooking({ ...body, updatedAt: buildUpdatedAt(2) }),
+  [updateRoute]: ({ body }) =>
+    buildBooking({ ...body, updatedAt: buildUpdatedAt(2) }),
 };
 
 function getStep(name) {
@@ -42,20 +43,30 @@ test('a tick shows before the reply, and a quick second tick keeps it', async ()
   fireEvent.press(getStep('Inform your employer'));
   await flushReplies();
 
-  expect(server.listRequests(updateRoute)[1].body).toEqual({ completedSteps: ['resolution', 'employerNotice'] });
+  expect(server.listRequests(updateRoute)[1].body).toEqual({
+    completedSteps: ['resolution', 'employerNotice'],
+  });
 });
 
 test('a tick can be taken back', async () => {
-  const { server } = await renderSeminar({ booking: { completedSteps: ['resolution'] }, replies });
+  const { server } = await renderSeminar({
+    booking: { completedSteps: ['resolution'] },
+    replies,
+  });
 
   fireEvent.press(getStep('Committee resolution'));
   await flushReplies();
 
-  expect(server.listRequests(updateRoute)[0].body).toEqual({ completedSteps: [] });
+  expect(server.listRequests(updateRoute)[0].body).toEqual({
+    completedSteps: [],
+  });
 });
 
 test('a tick that is not stored is undone with a message', async () => {
-  await renderSeminar({ booking: {}, replies: { [updateRoute]: fail(503, 'service_unavailable') } });
+  await renderSeminar({
+    booking: {},
+    replies: { [updateRoute]: fail(503, 'service_unavailable') },
+  });
 
   fireEvent.press(getStep('Committee resolution'));
 
@@ -68,21 +79,32 @@ test('the meeting date and the reason are saved', async () => {
   await pressButton(/Details for the documents/);
   await pressButton(/Meeting date/);
   fireEvent(screen.getByTestId('date-picker'), 'change', '2026-03-02');
-  fireEvent.changeText(screen.getByLabelText('Why the seminar is necessary'), 'Newly elected');
+  fireEvent.changeText(
+    screen.getByLabelText('Why the seminar is necessary'),
+    'Newly elected',
+  );
 
   await pressButton('Save');
 
-  expect(server.listRequests(updateRoute)[0].body).toEqual({ meetingDate: '2026-03-02', necessityReason: 'Newly elected' });
+  expect(server.listRequests(updateRoute)[0].body).toEqual({
+    meetingDate: '2026-03-02',
+    necessityReason: 'Newly elected',
+  });
 });
 
 test('the meeting date can be removed', async () => {
-  const { server } = await renderSeminar({ booking: { meetingDate: '2026-03-02' }, replies });
+  const { server } = await renderSeminar({
+    booking: { meetingDate: '2026-03-02' },
+    replies,
+  });
   await pressButton(/Meeting on 2 Mar/);
 
   await pressButton('Remove the date');
   await pressButton('Save');
 
-  expect(server.listRequests(updateRoute)[0].body).toEqual({ meetingDate: null });
+  expect(server.listRequests(updateRoute)[0].body).toEqual({
+    meetingDate: null,
+  });
 });
 
 test('a role without a resolution is not asked for a meeting date', async () => {
@@ -90,6 +112,8 @@ test('a role without a resolution is not asked for a meeting date', async () => 
 
   await pressButton(/Details for the documents/);
 
-  expect(screen.getByLabelText('Why the seminar is necessary')).toBeOnTheScreen();
-  expect(screen.queryByText('Meeting date')).toBeNull();
+  expect(
+    screen.getByLabelText('Why the seminar is necessary'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Meeting date')).not.toBeOnTheScreen();
 });
