@@ -182,13 +182,15 @@ test.each([
   ['pin', () => screen.getByLabelText('Bonn, 3 seminars')],
   ['row', () => screen.getByText('Bonn')],
 ])('a %s opens Search filtered to its venue', async (_name, getTarget) => {
-  const { store, navigation } = await renderMap();
+  const { server, navigation } = await renderMap();
 
   fireEvent.press(getTarget());
   await flushReplies();
 
   expect(navigation.getCurrentRoute().name).toBe('Search');
-  expect(store.getState().search.venueIds).toEqual(['venue-Bonn']);
+  expect(server.listRequests('GET /seminars').at(-1).params.venues).toEqual([
+    'venue-Bonn',
+  ]);
 });
 
 describe('without the map', () => {
