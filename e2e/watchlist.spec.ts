@@ -1,0 +1,79 @@
+import { expect, test } from './support/fixtures';
+import { SearchDriver } from './support/search';
+import { swipeCard } from './support/watchlist';
+
+const WATCHED_IDS_QUERY =
+  'SELECT seminar_id AS id FROM watch_item WHERE user_id = $1';
+
+test('acceptance check 5: signing in merges two local seminars with an account that has one of them', async ({
+  page,
+  app,
+  sql,
+  t,
+  createAccount,
+  createSeminar,
+}) => {
+  const account = await createAccount();
+  const shared = await createSeminar({ title: 'Shift planning' });
+  const local = await createSeminar({ title: 'Bonus schemes' });
+  await sql('INSERT INTO watch_item (user_id, seminar_id) VALUES ($1, $2)', [
+    account.id,
+    shared.id,
+  ]);
+  const search = new SearchDriver(page, t);
+  await app.launch();
+  await search.watchSeminar(shared.code);
+  await search.watchSeminar(local.code);
+  await app.openTab('Watchlist');
+
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await app.submitSignInForm(account);
+
+  await expect.poll(() => sql(WATCHED_IDS_QUERY, [account.id])).toHaveLength(2);
+  await expect(
+    page.getByRole('button', { name: 'Remove from watchlist' }),
+  ).toHaveCount(2);
+});
+
+test('a swipe removes a seminar, and Undo restores it', async ({
+  page,
+  app,
+  t,
+  createSeminar,
+}) => {
+  const seminar = await createSeminar({ title: 'Night work' });
+  const search = new SearchDriver(page, t);
+  await app.launch();
+  await search.watchSeminar('BR-1042');
+  await search.watchSeminar(seminar.code);
+  await app.openTab('Watchlist');
+  const card = page.getByRole('button').filter({ hasText: 'Night work' });
+
+  await swipeCard(card, 200);
+  await page.mouse.up();
+  await expect(card).toBeHidden();
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(card).toBeInViewport({ ratio: 1 });
+});
+
+test('a seminar that is watched offline reaches the account once the connection returns', async ({
+  page,
+  context,
+  app,
+  sql,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await app.signIn(account);
+  await app.openTab('Search');
+  const bookmark = page.getByRole('button', { name: 'Add to watchlist' });
+  await expect(bookmark.first()).toBeVisible();
+  await context.setOffline(true);
+  await bookmark.first().click();
+  expect(await sql(WATCHED_IDS_QUERY, [account.id])).toHaveLength(0);
+
+  await context.setOffline(false);
+
+  await expect.poll(() => sql(WATCHED_IDS_QUERY, [account.id])).toHaveLength(1);
+});
