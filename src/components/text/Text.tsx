@@ -6,6 +6,7 @@ import {
 import type { ColorName } from '../../themes/colors';
 import { useTheme } from '../../themes/theme';
 import { type TextVariant, typography } from '../../themes/typography';
+import { addSoftHyphens } from '../../utils/hyphenation';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,6 +17,7 @@ export function Text({
   variant = 'body',
   color = 'text',
   style,
+  children,
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
@@ -25,6 +27,8 @@ export function Text({
       android_hyphenationFrequency="normal"
       {...textProps}
       style={[typography[variant], { color: colors[color] }, style]}
-    />
+    >
+      {typeof children === 'string' ? addSoftHyphens(children) : children}
+    </NativeText>
   );
 }

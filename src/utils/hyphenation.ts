@@ -1,0 +1,14 @@
+const SOFT_HYPHEN = '\u00ad';
+const LONG_WORD = /[A-Za-zÄÖÜäöüß]{20,}/g;
+const COMPOUND_PART =
+  /([a-zäöüß]{3})(?=ausschuss|bedingung|behindert|gesetz|management|ordnung|pflicht|recht(?!ig)|schutz|verbot|vereinbarung|verfahren|verfassung|versammlung|vertret)/g;
+
+/**
+ * Marks where the field's long German compounds may break. iOS does not hyphenate, and
+ * would break "Schwerbehindertenvertretung" at any letter.
+ */
+export function addSoftHyphens(text: string): string {
+  return text.replace(LONG_WORD, word =>
+    word.replace(COMPOUND_PART, `$1${SOFT_HYPHEN}`),
+  );
+}
