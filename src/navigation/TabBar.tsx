@@ -94,11 +94,12 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: 3,
     paddingVertical: 6,
     borderRadius: radii.card,
   },
   pill: {
-    width: 52,
+    width: 48,
     height: 30,
     alignItems: 'center',
     justifyContent: 'center',

@@ -55,20 +55,31 @@ export function Banner({
   );
 }
 
+// The action follows a short message on its line and wraps below a long one. The negative
+// margins then let its touch target overlap the padding.
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.card },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingBottom: spacing.md,
+    borderRadius: radii.card,
+  },
   content: {
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
+    marginBottom: -spacing.md,
   },
-  message: { flex: 1 },
-  detail: { maxWidth: '50%', textAlign: 'right' },
+  message: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexShrink: 1, textAlign: 'right' },
   action: {
-    alignSelf: 'flex-end',
-    marginTop: -spacing.lg,
+    marginStart: 'auto',
     marginEnd: spacing.xs,
+    marginBottom: -spacing.md,
   },
 });
