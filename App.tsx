@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { AppProviders } from './src/app/AppProviders';
 import { StartupFailure } from './src/app/StartupFailure';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { PlatformServices } from './src/platform/platform-services';
-import { type AppStore, createStore } from './src/redux/store';
+import { acquireStore } from './src/redux/shared-store';
+import type { AppStore } from './src/redux/store';
 
 interface AppProps {
   services: PlatformServices;
@@ -14,19 +15,19 @@ export default function App({ services }: AppProps) {
   const [store, setStore] = useState<AppStore | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  const openStore = useCallback(() => {
-    setHasFailed(false);
-    createStore(services).then(setStore, () => setHasFailed(true));
-  }, [services]);
-  useEffect(openStore, [openStore]);
-
-  // Android keeps the process after destroying the activity, and mounts a new App in it.
-  useEffect(
-    () => () => {
-      store?.close();
-    },
-    [store],
-  );
+  useEffect(() => {
+    if (!hasFailed) {
+      const pendingStore = acquireStore(services);
+      pendingStore.then(setStore, () => setHasFailed(true));
+      return () => {
+        // A failure to open is already on the screen.
+        pendingStore.then(
+          openStore => openStore.close(),
+          () => {},
+        );
+      };
+    }
+  }, [services, hasFailed]);
 
   useEffect(() => {
     if (store || hasFailed) {
@@ -35,7 +36,12 @@ export default function App({ services }: AppProps) {
   }, [services, store, hasFailed]);
 
   if (hasFailed) {
-    return <StartupFailure locale={services.locale} onRetry={openStore} />;
+    return (
+      <StartupFailure
+        locale={services.locale}
+        onRetry={() => setHasFailed(false)}
+      />
+    );
   }
   return (
     store && (

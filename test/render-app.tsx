@@ -1,5 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, cleanupAsync, render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/app/AppProviders';
 import { RootNavigator } from '../src/navigation/RootNavigator';
@@ -13,9 +13,6 @@ interface RenderAppOptions extends TestStoreOptions {
   /** For `route`, or for `tab` when there is no route. */
   params?: object;
 }
-
-// Unmounts inside `act`, because React Navigation updates its state in a microtask afterwards.
-afterEach(cleanupAsync);
 
 /** Lets the scripted server's replies reach the screen. */
 export function flushReplies(): Promise<void> {

@@ -25,6 +25,7 @@ import { registerCacheListeners } from './listeners/cache-listeners';
 import { registerCatalogueListeners } from './listeners/catalogue-listeners';
 import { registerConnectivityListeners } from './listeners/connectivity-listeners';
 import { registerNotificationListeners } from './listeners/notification-listeners';
+import { registerPrefetchListeners } from './listeners/prefetch-listeners';
 import { registerWatchlistListeners } from './listeners/watchlist-listeners';
 import { CACHE_KEY, restoreCache, saveCache } from './persistence/stored-cache';
 import { createUserDataConfig } from './persistence/user-data';
@@ -39,6 +40,7 @@ const listenerRegistrations = [
   registerCatalogueListeners,
   registerConnectivityListeners,
   registerNotificationListeners,
+  registerPrefetchListeners,
   registerWatchlistListeners,
 ];
 
@@ -104,6 +106,9 @@ export async function createStore(
       })
         .prepend(listeners.middleware)
         .concat(api.middleware),
+    // The default holds each response back until the next animation frame.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   const dispatch: AppDispatch = store.dispatch;
 

@@ -12,8 +12,13 @@ import { api } from '../../services/api/api';
 import { selectMyBookings } from '../../services/api/bookings-api';
 import { catalogueApi } from '../../services/api/catalogue-api';
 import { signOut } from '../../services/auth/session-thunks';
+import { emptyFilters } from '../../services/search/search-filters';
 import { resyncRequested } from '../lifecycle-actions';
 import { appearanceChosen } from '../slices/settings-slice';
+import {
+  selectWatchedSeminarIds,
+  seminarWatched,
+} from '../slices/watchlist-slice';
 import { CACHE_KEY } from './stored-cache';
 
 const { getSeminar, searchSeminars } = catalogueApi.endpoints;
@@ -59,6 +64,18 @@ test('an opened seminar and the bookings survive a restart', async () => {
 
   expect(isCached(store, 'opened')).toBe(true);
   expect(selectMyBookings(store.getState())).toHaveLength(1);
+});
+
+test('a booked seminar is readable offline without having been opened', async () => {
+  const context = await startTestStore({
+    isSignedIn: true,
+    replies: {
+      'GET /bookings/mine': [buildBooking()],
+      'GET /seminars/seminar-1': buildSeminarDetail(),
+    },
+  });
+
+  expect(isCached(await restartOffline(context), 'seminar-1')).toBe(true);
 });
 
 test('a seminar whose refetch failed survives a restart', async () => {
@@ -128,18 +145,25 @@ test.each([
   'null',
   '{"version":1,"userId":null}',
   '{"version":0}',
-])('starts with its settings when the cache is %s', async corruptCache => {
-  const { store, services } = await createTestStore();
-  store.dispatch(appearanceChosen('dark'));
-  await store.flush();
-  services.storage.items.set(CACHE_KEY, corruptCache);
+])(
+  'starts with its settings and watchlist when the cache is %s',
+  async corruptCache => {
+    const { store, services } = await createTestStore();
+    store.dispatch(appearanceChosen('dark'));
+    store.dispatch(seminarWatched(buildSeminar()));
+    await store.flush();
+    services.storage.items.set(CACHE_KEY, corruptCache);
 
-  const restarted = await createTestStore({ services });
+    const restarted = await createTestStore({ services });
 
-  expect(restarted.store.getState().settings.appearance).toBe('dark');
-});
+    expect(restarted.store.getState().settings.appearance).toBe('dark');
+    expect(selectWatchedSeminarIds(restarted.store.getState())).toEqual([
+      'seminar-1',
+    ]);
+  },
+);
 
-test('after 1,000 opened seminars, under 2 MB hold the booked one, the last results and the latest', async () => {
+test('after 1,000 opened seminars, under 2 MB hold the booked and the watched one, the last results and the latest', async () => {
   const context = await startTestStore({
     isSignedIn: true,
     replies: {
@@ -149,8 +173,10 @@ test('after 1,000 opened seminars, under 2 MB hold the booked one, the last resu
       'GET /seminars': buildSeminarPage([buildSeminar()]),
     },
   });
-  await context.store.dispatch(searchSeminars.initiate({}));
+  await context.store.dispatch(searchSeminars.initiate(emptyFilters));
   await openSeminar(context, 'booked');
+  await openSeminar(context, 'watched');
+  context.store.dispatch(seminarWatched(buildSeminar({ id: 'watched' })));
   for (let number = 1; number <= 1000; number++) {
     await openSeminar(context, `opened-${number}`);
   }
@@ -161,8 +187,12 @@ test('after 1,000 opened seminars, under 2 MB hold the booked one, the last resu
     [...context.services.storage.items].join(),
   );
   expect(storedByteCount).toBeLessThan(2_000_000);
-  expect(searchSeminars.select({})(store.getState()).data).toBeDefined();
   expect(
-    ['booked', 'opened-1', 'opened-1000'].filter(id => isCached(store, id)),
-  ).toEqual(['booked', 'opened-1000']);
+    searchSeminars.select(emptyFilters)(store.getState()).data,
+  ).toBeDefined();
+  expect(
+    ['booked', 'watched', 'opened-1', 'opened-1000'].filter(id =>
+      isCached(store, id),
+    ),
+  ).toEqual(['booked', 'watched', 'opened-1000']);
 });

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildTokens } from '../../../test/builders';
 import { failValidation, noResponse } from '../../../test/fakes/fake-server';
 import { fillFields, pressControl } from '../../../test/form-input';
-import { renderApp } from '../../../test/render-app';
+import { flushReplies, renderApp } from '../../../test/render-app';
 
 async function renderRegistration(reply = buildTokens()) {
   const context = await renderApp({
@@ -24,6 +24,7 @@ async function goToWorkplaceStep() {
   fillFields({ 'First name': 'Anna', 'Last name': 'Berger' });
   await pressControl('Next');
   fillFields({ Employer: 'Beispiel GmbH', 'Company postal code': '01067' });
+  await flushReplies();
 }
 
 async function goToConsentStep() {

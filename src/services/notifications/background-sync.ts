@@ -1,6 +1,6 @@
 import type { PlatformServices } from '../../platform/platform-services';
 import type { Transport } from '../../redux/dependencies';
-import { createStore } from '../../redux/store';
+import { acquireStore } from '../../redux/shared-store';
 import { syncNotifications } from './notification-sync';
 
 /** Android's headless task, which runs after the app was terminated and so has no store. */
@@ -8,7 +8,7 @@ export async function runBackgroundSync(
   services: PlatformServices,
   transport?: Transport,
 ): Promise<void> {
-  const store = await createStore(services, transport);
+  const store = await acquireStore(services, transport);
   try {
     await store.dispatch(syncNotifications());
   } finally {
