@@ -32,3 +32,19 @@ CREATE TABLE search_document (
 
 CREATE INDEX search_document_text_index ON search_document
 USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+
+-- Returns the id of the document for this text, and indexes the text if it is new. A bulk update
+-- can call it before taking the booking lock. It runs as its owner, so that a writer needs no
+-- privilege on search_document.
+CREATE FUNCTION register_search_document(title text, content_text text) RETURNS uuid
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    document text := concat_ws(' ', title, content_text);
+    document_id uuid := md5(document)::uuid;
+BEGIN
+    IF NOT EXISTS (SELECT FROM search_document WHERE id = document_id) THEN
+        INSERT INTO search_document VALUES (document_id, build_search_text(document))
+        ON CONFLICT DO NOTHING;
+    END IF;
+    RETURN document_id;
+END $$;

@@ -14,17 +14,9 @@ CREATE TRIGGER stamp_updated_at BEFORE UPDATE ON seminar
 FOR EACH ROW EXECUTE FUNCTION stamp_updated_at();
 
 
--- Runs as its owner, so that a writer needs no privilege on search_document.
-CREATE FUNCTION assign_search_document() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-    document text := concat_ws(' ', NEW.title, NEW.content_text);
+CREATE FUNCTION assign_search_document() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    NEW.search_document_id := md5(document)::uuid;
-    IF NOT EXISTS (SELECT FROM search_document WHERE id = NEW.search_document_id) THEN
-        INSERT INTO search_document VALUES (NEW.search_document_id, build_search_text(document))
-        ON CONFLICT DO NOTHING;
-    END IF;
+    NEW.search_document_id := register_search_document(NEW.title, NEW.content_text);
     RETURN NEW;
 END $$;
 
