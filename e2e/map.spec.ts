@@ -10,7 +10,7 @@ test('acceptance check 4: a postcode and a radius list the venues inside it by d
   await app.launch();
   await app.openTab('Map');
 
-  await page.getByRole('searchbox', { name: 'Postcode' }).fill('50667');
+  await page.getByRole('searchbox', { name: 'Postal code' }).fill('50667');
   await page.getByRole('radio', { name: '50 km' }).click();
 
   // GeographicLib gives 0.3, 13.3, 24.6 and 34.5 km. Aachen, at 64.2 km, is outside.

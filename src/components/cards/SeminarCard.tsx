@@ -40,6 +40,10 @@ interface SeminarCardProps extends Pick<
   isGreyedOut?: boolean;
 }
 
+function keepDayWithMonth(text: string): string {
+  return text.replace(/(\d\.?) (?=[A-Z])/g, '$1\u00a0');
+}
+
 export function SeminarCard({
   seminar,
   tone = availabilityTones[getAvailability(seminar)],
@@ -98,7 +102,7 @@ export function SeminarCard({
               color="textSecondary"
               style={styles.locationText}
             >
-              {formatLocationAndDates(seminar, language, t)}
+              {keepDayWithMonth(formatLocationAndDates(seminar, language, t))}
             </Text>
           </View>
           <ChipRow>

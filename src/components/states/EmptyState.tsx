@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   compact: { gap: spacing.md, paddingVertical: spacing.lg },
   texts: { width: '100%', maxWidth: 320, gap: spacing.sm },
   text: { textAlign: 'center' },
-  actions: { maxWidth: '100%', gap: spacing.sm },
+  actions: { minWidth: 160, maxWidth: '100%', gap: spacing.sm },
 });

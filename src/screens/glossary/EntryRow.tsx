@@ -5,7 +5,6 @@ import { MenuRow } from '../../components/cards/MenuRow';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { GlossaryEntry } from '../../services/glossary/entries';
-import { insertSoftHyphens } from './hyphenation';
 
 export const EntryRow = memo(function EntryRowContent({
   entry,
@@ -20,7 +19,7 @@ export const EntryRow = memo(function EntryRowContent({
 
   return (
     <MenuRow
-      label={insertSoftHyphens(entry.term)}
+      label={entry.term}
       description={description ?? undefined}
       onPress={() => navigation.push('GlossaryTerm', { termKey: entry.key })}
     />

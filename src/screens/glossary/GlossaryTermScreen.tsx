@@ -17,7 +17,6 @@ import type { StackScreenProps } from '../../navigation/routes';
 import type { GlossaryEntry } from '../../services/glossary/entries';
 import { findRelatedEntries } from '../../services/glossary/related-entries';
 import { EntryRow } from './EntryRow';
-import { insertSoftHyphens } from './hyphenation';
 import { useGlossary } from './useGlossary';
 
 export function GlossaryTermScreen({
@@ -66,7 +65,7 @@ function EntryDetails({ entry, entries }: EntryDetailsProps) {
   return (
     <>
       <Text role="heading" variant="title">
-        {insertSoftHyphens(term)}
+        {term}
       </Text>
       <Text selectable>{definition}</Text>
       {Boolean(reference || translation) && (
@@ -81,7 +80,7 @@ function EntryDetails({ entry, entries }: EntryDetailsProps) {
           {translation ? (
             <FactRow
               icon={Languages}
-              label={insertSoftHyphens(translation)}
+              label={translation}
               description={t('glossary.translation')}
             />
           ) : null}

@@ -28,7 +28,7 @@ function renderMap({ reply = venues, ...options } = {}) {
 }
 
 function enterPostcode(text) {
-  fireEvent.changeText(screen.getByLabelText('Postcode'), text);
+  fireEvent.changeText(screen.getByLabelText('Postal code'), text);
 }
 
 async function pressButton(name) {
@@ -87,7 +87,9 @@ describe('the radius search', () => {
 
     enterPostcode('00000');
 
-    expect(screen.getByText(/We do not know this postcode/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/We do not know this postal code/),
+    ).toBeOnTheScreen();
     expect(screen.getByTestId('venue-map').props.circle).toBeNull();
   });
 
@@ -95,9 +97,11 @@ describe('the radius search', () => {
     await renderMap();
     enterPostcode('506');
 
-    fireEvent(screen.getByLabelText('Postcode'), 'submitEditing');
+    fireEvent(screen.getByLabelText('Postal code'), 'submitEditing');
 
-    expect(screen.getByText('A postcode has five digits.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('A postal code has five digits.'),
+    ).toBeOnTheScreen();
   });
 
   test('an empty radius offers the smallest one that reaches a venue', async () => {

@@ -2,9 +2,9 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { Banner } from '../../components/states/Banner';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useServices } from '../../platform/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectHasRequestedPermission } from '../../redux/slices/notifications-slice';
@@ -18,6 +18,7 @@ export function PermissionBanner() {
   const dispatch = useAppDispatch();
   const { notifications, permissions } = useServices();
   const hasRequestedPermission = useAppSelector(selectHasRequestedPermission);
+  const isAppActive = useIsAppActive();
   const [restriction, setRestriction] = useState<Restriction>(null);
 
   const checkRestriction = useCallback(async () => {
@@ -31,10 +32,10 @@ export function PermissionBanner() {
   }, [notifications, permissions]);
 
   useEffect(() => {
-    checkRestriction();
-    const subscription = AppState.addEventListener('change', checkRestriction);
-    return () => subscription.remove();
-  }, [checkRestriction]);
+    if (isAppActive) {
+      checkRestriction();
+    }
+  }, [checkRestriction, isAppActive]);
 
   async function requestPermission() {
     await dispatch(requestNotificationPermission());
