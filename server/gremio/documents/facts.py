@@ -6,8 +6,8 @@ from datetime import date
 from reportlab.platypus import Flowable
 
 from gremio.accounts.models import Role, UserAccount
-from gremio.berlin_time import BERLIN
 from gremio.bookings.schemas import BookingPublic
+from gremio.bookings.stay import calculate_stay
 from gremio.catalogue.schemas import HotelPublic, SeminarDetail
 from gremio.documents.layout import create_writing_lines
 from gremio.documents.typography import create_paragraph, split_lines
@@ -90,8 +90,9 @@ def _describe_lodging(facts: DocumentFacts, hotel: HotelPublic) -> str:
     booking, seminar, texts = facts.booking, facts.seminar, TEXTS["lodging"]
     if not booking.needs_hotel:
         return str(texts["none"])
-    duration = seminar.end_at.astimezone(BERLIN).date() - seminar.start_at.astimezone(BERLIN).date()
-    night_count = duration.days + booking.arrive_prev_day
+    night_count = calculate_stay(
+        start_at=seminar.start_at, end_at=seminar.end_at, arrive_prev_day=booking.arrive_prev_day
+    ).night_count
     parts = [texts["rate"].format(rate=format_price(hotel.nightly_rate_cents, Language.GERMAN))]
     if night_count:
         parts.append(texts["night" if night_count == 1 else "nights"].format(count=night_count))

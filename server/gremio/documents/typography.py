@@ -11,9 +11,10 @@ from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
-_FONT_DIRECTORY = Path(__file__).parent / "fonts"
-REGULAR_FONT = TTFont("NotoSans", _FONT_DIRECTORY / "NotoSans-Regular.ttf")
-BOLD_FONT = TTFont("NotoSans-SemiBold", _FONT_DIRECTORY / "NotoSans-SemiBold.ttf")
+REGULAR_FONT_PATH = Path(__file__).parent / "fonts" / "NotoSans-Regular.ttf"
+BOLD_FONT_PATH = REGULAR_FONT_PATH.with_name("NotoSans-SemiBold.ttf")
+REGULAR_FONT = TTFont(REGULAR_FONT_PATH.stem, REGULAR_FONT_PATH)
+BOLD_FONT = TTFont(BOLD_FONT_PATH.stem, BOLD_FONT_PATH)
 registerFont(REGULAR_FONT)
 registerFont(BOLD_FONT)
 

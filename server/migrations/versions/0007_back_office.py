@@ -7,4 +7,4 @@ down_revision = "0006_notifications"
 
 
 def upgrade() -> None:
-    run_sql_files(revision)
+    run_sql_files(revision, "role.sql")

@@ -1,0 +1,2 @@
+class CommandError(Exception):
+    """A refusal. The message names the cause, and is all that the operator sees."""

@@ -1,0 +1,79 @@
+"""What every command shares: settings, the event loop, error messages and output files."""
+
+import asyncio
+from collections.abc import Callable, Coroutine
+from contextlib import AbstractAsyncContextManager
+from functools import wraps
+from pathlib import Path
+from typing import Annotated, ParamSpec
+
+import asyncpg
+import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import ArgumentError, DBAPIError
+from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from gremio.back_office.errors import CommandError
+from gremio.back_office.terminal import print_diagnostic, print_line
+from gremio.database import begin_session, create_engine
+from gremio.errors import DomainError
+from gremio.settings import DatabaseSettings
+
+Parameters = ParamSpec("Parameters")
+
+CodeArgument = Annotated[str, typer.Argument(help="The seminar's code, such as BR-1042.")]
+OverwriteOption = Annotated[bool, typer.Option("--overwrite", help="Replace an existing file.")]
+
+
+def create_command_engine() -> AsyncEngine:
+    try:
+        return create_engine(DatabaseSettings().database_url)
+    except ArgumentError:
+        raise CommandError(
+            "DATABASE_URL is not a URL of the form postgresql://user:password@host:5432/database."
+        ) from None
+
+
+def begin_command_session() -> AbstractAsyncContextManager[AsyncSession]:
+    return begin_session(create_command_engine())
+
+
+def wrap_command(
+    command: Callable[Parameters, Coroutine[None, None, None]],
+) -> Callable[Parameters, None]:
+    """Run an async `command`. An expected failure prints its cause and exits with status 1."""
+
+    @wraps(command)
+    def run_command(*args: Parameters.args, **kwargs: Parameters.kwargs) -> None:
+        try:
+            return asyncio.run(command(*args, **kwargs))
+        except (CommandError, DomainError) as error:
+            message = str(error)
+        except ValidationError as error:
+            message = "\n".join(
+                f"Setting {str(detail['loc'][0]).upper()}: {detail['msg']}"
+                for detail in error.errors()
+            )
+        except (DBAPIError, asyncpg.PostgresError) as error:
+            cause = error.driver_exception if isinstance(error, DBAPIError) else error
+            message = f"PostgreSQL reports: {cause}"
+            if isinstance(cause, asyncpg.UndefinedTableError):
+                message += "\nMigrate the database with `alembic upgrade head`."
+        except BrokenPipeError:
+            # The reader of a pipe, such as `head`, has left. Typer ends quietly.
+            raise
+        except OSError as error:
+            subject = error.filename or "Cannot reach the server in DATABASE_URL"
+            message = f"{subject}: {error.strerror or repr(error)}"
+        print_diagnostic(message)
+        raise typer.Exit(1)
+
+    return run_command
+
+
+def write_output_file(path: Path, content: bytes, *, overwrite: bool) -> None:
+    if path.exists() and not overwrite:
+        raise CommandError(f"{path} exists. Pass --overwrite to replace it.")
+    path.write_bytes(content)
+    print_line(f"Wrote {path}")
