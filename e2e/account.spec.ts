@@ -17,7 +17,7 @@ test.describe('registration', () => {
     await getButton(page, 'Create account').click();
   });
 
-  test('a three-digit postal code shows a field error and keeps Next disabled', async ({
+  test('check 12: a three-digit postal code shows a field error and keeps Next disabled', async ({
     page,
     t,
   }) => {

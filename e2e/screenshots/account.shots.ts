@@ -106,11 +106,17 @@ test('profile without data', async ({
   createAccount,
   captureScreen,
 }) => {
-  await page.route(`${apiUrl}/me`, route =>
-    route.fulfill({ status: 503, json: { code: 'service_unavailable' } }),
-  );
+  let releaseResponse = () => {};
+  const isReleased = new Promise<void>(resolve => (releaseResponse = resolve));
+  await page.route(`${apiUrl}/me`, async route => {
+    await isReleased;
+    await route.fulfill({ status: 503, json: { code: 'service_unavailable' } });
+  });
   await app.signIn(await createAccount());
   await openProfile(page, t);
+  await captureScreen('profile-loading');
+
+  releaseResponse();
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen('profile-error');
 });

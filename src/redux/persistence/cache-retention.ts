@@ -1,6 +1,8 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { selectMyBookings } from '../../services/api/bookings-api';
 import type { QueryCache } from '../../services/api/api';
-import { selectWatchedSeminarIds } from '../slices/watchlist-slice';
+import { selectWatchedSeminars } from '../slices/watchlist-slice';
 import type { RootState } from '../types';
 
 type CacheEntry = NonNullable<QueryCache['queries'][string]>;
@@ -24,12 +26,15 @@ function hasTag(cache: QueryCache, key: string, type: string): boolean {
   return tagsByKey[key]?.some(tag => tag.type === type) ?? false;
 }
 
-function selectPinnedSeminarIds(state: RootState): Set<unknown> {
-  return new Set([
-    ...selectMyBookings(state).map(booking => booking.seminar.id),
-    ...selectWatchedSeminarIds(state),
-  ]);
-}
+const selectPinnedSeminarIds = createSelector(
+  [selectMyBookings, selectWatchedSeminars],
+  (bookings, watchedSeminars) =>
+    new Set<unknown>(
+      [...bookings.map(booking => booking.seminar), ...watchedSeminars].map(
+        seminar => seminar.id,
+      ),
+    ),
+);
 
 function listOfflineEntriesNewestFirst(cache: QueryCache) {
   return Object.entries(cache.queries)
@@ -47,9 +52,10 @@ function listOfflineEntriesNewestFirst(cache: QueryCache) {
  * spent in this order: queries without an argument, the last searches, queries
  * whose argument is a booked or watched seminar, and the rest, newest first.
  */
-export function selectRetainedKeys(state: RootState): Set<string> {
-  const cache: QueryCache = state.api;
-  const pinnedSeminarIds = selectPinnedSeminarIds(state);
+function listRetainedKeys(
+  cache: QueryCache,
+  pinnedSeminarIds: Set<unknown>,
+): Set<string> {
   const entries = listOfflineEntriesNewestFirst(cache);
   const isSearch = ({ key }: { key: string }) => hasTag(cache, key, 'Search');
   const entriesByPriority = new Set([
@@ -69,6 +75,13 @@ export function selectRetainedKeys(state: RootState): Set<string> {
   }
   return retainedKeys;
 }
+
+/** Memoised, because a resync asks once for each cached query. */
+export const selectRetainedKeys: (state: RootState) => Set<string> =
+  createSelector(
+    [(state: RootState) => state.api, selectPinnedSeminarIds],
+    listRetainedKeys,
+  );
 
 /** Returns `cache` with only the queries whose key passes `isKept`, and without mutations. */
 export function filterCache<Cache extends QueryCache>(

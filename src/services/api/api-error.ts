@@ -14,12 +14,18 @@ export interface ApiError {
   bookingId?: string;
 }
 
+export const UNEXPECTED_ERROR: ApiError = {
+  status: null,
+  code: 'unexpected',
+  fieldErrors: [],
+};
+
 // A reverse proxy answers with these, and without a code, when the server behind it is down.
 const GATEWAY_STATUSES = [502, 503, 504];
 
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError<Partial<ApiError> | undefined>(error)) {
-    return { status: null, code: 'unexpected', fieldErrors: [] };
+    return UNEXPECTED_ERROR;
   }
   if (!error.response) {
     return { status: null, code: 'offline', fieldErrors: [] };

@@ -3,7 +3,12 @@ import type { AxiosRequestConfig } from 'axios';
 
 import type { Dependencies } from '../../redux/dependencies';
 import { reachabilityObserved } from '../../redux/slices/connectivity-slice';
-import { type ApiError, isOfflineError, toApiError } from './api-error';
+import {
+  type ApiError,
+  isOfflineError,
+  toApiError,
+  UNEXPECTED_ERROR,
+} from './api-error';
 import { sendAuthorizedRequest } from './http-client';
 
 export type ApiRequest = Pick<
@@ -17,6 +22,7 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { dispatch, extra },
 ) => {
   const { httpClient, tokenStore } = extra as Dependencies;
+  const senderId = tokenStore.getUserId();
   const result = await sendAuthorizedRequest(
     httpClient,
     tokenStore,
@@ -26,5 +32,10 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     error => ({ error: toApiError(error) }),
   );
   dispatch(reachabilityObserved(!isOfflineError(result.error)));
-  return result;
+
+  // A late response must not reach the cache of whoever has signed in since.
+  const userId = tokenStore.getUserId();
+  return senderId && userId && userId !== senderId
+    ? { error: UNEXPECTED_ERROR }
+    : result;
 };

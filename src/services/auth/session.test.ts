@@ -1,4 +1,8 @@
-import { buildProfile, buildTokens } from '../../../test/builders';
+import {
+  buildBooking,
+  buildProfile,
+  buildTokens,
+} from '../../../test/builders';
 import { createTestStore } from '../../../test/create-test-store';
 import {
   createDeferredReply,
@@ -12,7 +16,7 @@ import {
   selectIsSignedIn,
 } from '../../redux/slices/session-slice';
 import { accountApi } from '../api/account-api';
-import { bookingsApi } from '../api/bookings-api';
+import { bookingsApi, selectMyBookings } from '../api/bookings-api';
 import { signIn, signOut } from './session-thunks';
 import { TOKENS_KEY } from './token-store';
 
@@ -181,6 +185,26 @@ test('does not repeat a request in the name of the next user', async () => {
     .map(request => request.accessToken);
   expect(sentTokens).not.toContain(nextTokens.accessToken);
   expect(selectIsSignedIn(store.getState())).toBe(true);
+});
+
+test("a late booking response does not appear in the next user's list", async () => {
+  const { store, server } = await createSession();
+  const bookingReply = createDeferredReply();
+  server.reply({
+    'POST /bookings': bookingReply.promise,
+    'POST /auth/login': buildTokens({ userId: 'user-2' }),
+  });
+  const creation = store.dispatch(
+    bookingsApi.endpoints.createBooking.initiate({ seminarId: 'seminar-1' }),
+  );
+  await store.dispatch(signOut());
+  await store.dispatch(signIn(credentials));
+  await flushReplies();
+
+  bookingReply.resolve(buildBooking());
+  await creation;
+
+  expect(selectMyBookings(store.getState())).toEqual([]);
 });
 
 test('signing out revokes the refresh token', async () => {
