@@ -1,9 +1,21 @@
+import type { Locator } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 import { SearchDriver } from './support/search';
-import { swipeCard } from './support/watchlist';
 
 const WATCHED_IDS_QUERY =
   'SELECT seminar_id AS id FROM watch_item WHERE user_id = $1';
+
+async function swipeLeft(card: Locator, distance: number) {
+  const { mouse } = card.page();
+  await card.hover();
+  const { x, y, width, height } = (await card.boundingBox())!;
+  const start = { x: x + width - 60, y: y + height / 2 };
+  await mouse.move(start.x, start.y);
+  await mouse.down();
+  await mouse.move(start.x - distance, start.y, { steps: 12 });
+  await mouse.up();
+}
 
 test('acceptance check 5: signing in merges two local seminars with an account that has one of them', async ({
   page,
@@ -49,12 +61,30 @@ test('a swipe removes a seminar, and Undo restores it', async ({
   await app.openTab('Watchlist');
   const card = page.getByRole('button').filter({ hasText: 'Night work' });
 
-  await swipeCard(card, 200);
-  await page.mouse.up();
+  await swipeLeft(card, 200);
   await expect(card).toBeHidden();
   await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(card).toBeInViewport({ ratio: 1 });
+});
+
+test('a short swipe keeps the seminar, and its card still opens', async ({
+  page,
+  app,
+  t,
+}) => {
+  await app.launch();
+  await new SearchDriver(page, t).watchSeminar('BR-1042');
+  await app.openTab('Watchlist');
+  const card = page.getByRole('button').filter({ hasText: 'Hamburg · ' });
+
+  await swipeLeft(card, 30);
+  await card.click();
+
+  await expect(page.getByRole('heading', { name: 'BR-1042' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Remove from watchlist' }),
+  ).toBeVisible();
 });
 
 test('a seminar that is watched offline reaches the account once the connection returns', async ({

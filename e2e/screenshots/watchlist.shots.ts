@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/screenshot-fixtures';
 import { SearchDriver } from '../support/search';
 
@@ -22,6 +25,34 @@ test('signed out', async ({ page, context, app, t, captureScreen }) => {
     .first()
     .click();
   await captureScreen('offline-undo');
+});
+
+test('full', async ({
+  page,
+  request,
+  app,
+  t,
+  createAccount,
+  captureScreen,
+}) => {
+  const { items } = await (await request.get(`${apiUrl}/seminars`)).json();
+  const json = Array.from({ length: 500 }, (_, index) => ({
+    seminar: { ...items[index % items.length], id: randomUUID() },
+  }));
+  await page.route('**/watchlist', route => route.fulfill({ json }));
+  await app.signIn(await createAccount());
+  await app.openTab('Watchlist');
+  await expect(
+    page.getByText(t('watchlist.full', { limit: 500 })),
+  ).toBeVisible();
+  await captureScreen('full');
+});
+
+test('loading', async ({ page, app, createAccount, captureScreen }) => {
+  await page.route('**/watchlist', () => {});
+  await app.signIn(await createAccount());
+  await app.openTab('Watchlist');
+  await captureScreen('loading');
 });
 
 test('error', async ({ page, app, t, createAccount, captureScreen }) => {

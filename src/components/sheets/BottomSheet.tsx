@@ -23,6 +23,10 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Called after the closing animation. iOS cannot present another modal before then. */
   onHidden?: () => void;
+  /** Keeps the sheet from shrinking while its list is being filtered. */
+  isFullHeight?: boolean;
+  /** Stays in view above the scrolling content. */
+  header?: ReactNode;
   /** Scrolls when it does not fit. Unmounted while the sheet is hidden. */
   children: ReactNode;
   /** Stays in view below the scrolling content and above the keyboard. */
@@ -35,6 +39,8 @@ export function BottomSheet({
   title,
   onClose,
   onHidden,
+  isFullHeight = false,
+  header,
   children,
   footer,
 }: BottomSheetProps) {
@@ -71,10 +77,11 @@ export function BottomSheet({
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
+            isFullHeight && styles.fullHeight,
             { paddingBottom: Math.max(bottom, spacing.lg) },
           ]}
         >
-          <View style={styles.header}>
+          <View style={styles.titleBar}>
             <Text
               role="heading"
               variant="title"
@@ -89,6 +96,7 @@ export function BottomSheet({
               onPress={onClose}
             />
           </View>
+          {header && <View style={styles.header}>{header}</View>}
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -116,7 +124,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: {
+  fullHeight: { flexGrow: 1 },
+  titleBar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -124,6 +133,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: spacing.md,
   },
   title: { flex: 1 },
+  header: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: screenMargin },
   footer: {
     gap: spacing.sm,

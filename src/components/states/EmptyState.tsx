@@ -7,7 +7,10 @@ import { IconBadge } from '../cards/IconBadge';
 import type { IconGlyph } from '../text/Icon';
 import { Text } from '../text/Text';
 
-type EmptyStateAction = Pick<ButtonProps, 'label' | 'onPress' | 'isLoading'>;
+type EmptyStateAction = Pick<
+  ButtonProps,
+  'label' | 'onPress' | 'isLoading' | 'variant'
+>;
 
 export interface EmptyStateProps {
   icon: IconGlyph;

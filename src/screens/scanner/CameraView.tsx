@@ -1,20 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../components/buttons/IconButton';
-import { ErrorBanner } from '../../components/states/ErrorBanner';
-import { Text } from '../../components/text/Text';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useServices } from '../../platform/ServicesProvider';
 import { darkColors } from '../../themes/colors';
-import { radii, screenMargin, spacing } from '../../themes/metrics';
+import { screenMargin, spacing } from '../../themes/metrics';
 import { ThemeProvider } from '../../themes/theme';
+import { ScanStatus } from './ScanStatus';
 import { useSeminarLookup } from './useSeminarLookup';
 import { Viewfinder } from './Viewfinder';
+
+const ERROR_DURATION_MS = 6000;
 
 interface CameraViewProps {
   /** False while the system's prompt is open. */
@@ -29,7 +30,17 @@ export function CameraView({ isPermitted, onUnavailable }: CameraViewProps) {
   const isActive = useIsAppActive() && isFocused;
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const lookup = useSeminarLookup(t('scanner.foreignQrCode'));
+  const { error, isLoading, openSeminar, clearError } = useSeminarLookup(
+    t('scanner.foreignQrCode'),
+  );
+
+  // The camera keeps scanning, so an old error would seem to concern the code in view.
+  useEffect(() => {
+    if (error) {
+      const timer = setTimeout(clearError, ERROR_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [error, clearError]);
 
   return (
     // The controls lie over the camera image, so they are dark in both themes.
@@ -39,41 +50,30 @@ export function CameraView({ isPermitted, onUnavailable }: CameraViewProps) {
           <Scanner
             isActive={isActive}
             isTorchOn={isTorchOn && isActive}
-            onScan={lookup.openSeminar}
+            onScan={openSeminar}
             onReady={camera => setHasTorch(camera.hasTorch)}
             onUnavailable={onUnavailable}
           />
         )}
-        <View style={styles.overlay}>
-          <Viewfinder hasError={lookup.error !== undefined} />
-          <View style={styles.status}>
-            {lookup.error ? (
-              <ErrorBanner message={lookup.error} />
-            ) : (
-              <View style={styles.instruction}>
-                {lookup.isLoading && (
-                  <ActivityIndicator aria-hidden color={darkColors.text} />
-                )}
-                <Text variant="captionStrong" style={styles.instructionText}>
-                  {t(
-                    lookup.isLoading ? 'common.loading' : 'scanner.instruction',
-                  )}
-                </Text>
-              </View>
-            )}
-          </View>
+        <View style={styles.target}>
+          <Viewfinder hasError={error !== undefined} />
         </View>
-        {hasTorch && (
-          <IconButton
-            variant={isTorchOn ? 'primary' : 'floating'}
-            icon={isTorchOn ? Flashlight : FlashlightOff}
-            accessibilityLabel={t(
-              isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn',
-            )}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-            style={styles.torch}
-          />
-        )}
+        <View style={styles.controls}>
+          <View style={styles.status}>
+            <ScanStatus error={error} isLoading={isLoading} />
+          </View>
+          {hasTorch && (
+            <IconButton
+              variant={isTorchOn ? 'primary' : 'floating'}
+              icon={isTorchOn ? Flashlight : FlashlightOff}
+              accessibilityLabel={t(
+                isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn',
+              )}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+              style={!isTorchOn && styles.idleTorch}
+            />
+          )}
+        </View>
       </View>
     </ThemeProvider>
   );
@@ -81,23 +81,18 @@ export function CameraView({ isPermitted, onUnavailable }: CameraViewProps) {
 
 const styles = StyleSheet.create({
   camera: { flex: 1, overflow: 'hidden', backgroundColor: darkColors.surface },
-  overlay: {
+  target: {
     flex: 1,
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
-    padding: screenMargin,
+    paddingTop: spacing.xl,
     pointerEvents: 'none',
   },
-  status: { width: '100%', maxWidth: 280 },
-  instruction: {
+  controls: {
     flexDirection: 'row',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: 'rgba(0, 0, 0, 0.65)',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: screenMargin,
   },
-  instructionText: { flexShrink: 1, textAlign: 'center' },
-  torch: { position: 'absolute', top: spacing.md, end: spacing.md },
+  status: { flex: 1 },
+  idleTorch: { borderWidth: 1, borderColor: darkColors.controlBorder },
 });

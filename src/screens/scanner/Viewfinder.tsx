@@ -13,7 +13,12 @@ export function Viewfinder({ hasError }: { hasError: boolean }) {
 
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+      <Svg
+        viewBox="0 0 100 100"
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}
+      >
         <Path
           d={CORNERS_PATH}
           fill="none"
@@ -27,5 +32,5 @@ export function Viewfinder({ hasError }: { hasError: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignSelf: 'stretch', maxHeight: 230 },
+  frame: { flex: 1, alignSelf: 'stretch', maxHeight: 250 },
 });

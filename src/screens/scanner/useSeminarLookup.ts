@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -70,6 +70,6 @@ export function useSeminarLookup(invalidTextError: string) {
     error,
     isLoading,
     openSeminar,
-    clearError: () => setError(undefined),
+    clearError: useCallback(() => setError(undefined), []),
   };
 }

@@ -23,14 +23,22 @@ interface ResultSummaryProps {
   results: SearchResults;
 }
 
-function describeResults(results: SearchResults, t: TFunction): string {
+function describeResults(
+  { filters, results }: ResultSummaryProps,
+  t: TFunction,
+): string {
   switch (results.status) {
     case 'loading':
       return t('search.searching');
     case 'failed':
       return '';
     case 'foundByCode':
-      return t('search.foundByCode', { code: results.seminars[0]?.code });
+      return t(
+        hasActiveFilter({ ...filters, text: '' })
+          ? 'search.foundDespiteFilters'
+          : 'search.foundByCode',
+        { code: results.seminars[0]?.code },
+      );
     case 'ready':
       return t('search.count', { count: results.totalCount });
   }
@@ -43,7 +51,7 @@ export function ResultSummary({ filters, results }: ResultSummaryProps) {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isLoading = results.status === 'loading';
-  const description = describeResults(results, t);
+  const description = describeResults({ filters, results }, t);
   useAnnouncement(isFocused && !isLoading ? description : undefined);
 
   return (

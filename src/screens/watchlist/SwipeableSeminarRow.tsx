@@ -1,5 +1,5 @@
 import BookmarkX from 'lucide-react-native/icons/bookmark-x';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -42,19 +42,22 @@ export const SwipeableSeminarRow = memo(function SwipeableSeminarRowContent({
 }) {
   const styles = useStyles();
   const { removeSeminar } = useWatchlistActions(seminar);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   return (
     <Swipeable
-      // FlashList reuses the row, which must not stay swiped open for the next seminar.
-      key={seminar.id}
       rightThreshold={REMOVAL_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderRemovalBackground}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       onSwipeableOpen={removeSeminar}
       containerStyle={styles.row}
       childrenContainerStyle={styles.card}
     >
-      <WatchableSeminarCard seminar={seminar} />
+      <View style={isSwiping && styles.swiping}>
+        <WatchableSeminarCard seminar={seminar} />
+      </View>
     </Swipeable>
   );
 });
@@ -62,6 +65,8 @@ export const SwipeableSeminarRow = memo(function SwipeableSeminarRowContent({
 const useStyles = createThemedStyles(colors => ({
   row: { marginBottom: spacing.md },
   card: { paddingHorizontal: screenMargin },
+  // The card moves with the pointer, so releasing it would count as a press.
+  swiping: { pointerEvents: 'none' },
   background: {
     flex: 1,
     alignItems: 'flex-end',

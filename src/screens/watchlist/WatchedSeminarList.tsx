@@ -33,7 +33,8 @@ function renderItem({ item }: { item: ListItem }) {
       {item}
     </Text>
   ) : (
-    <SwipeableSeminarRow seminar={item} />
+    // FlashList reuses the cell, which must not stay swiped open for the next seminar.
+    <SwipeableSeminarRow key={item.id} seminar={item} />
   );
 }
 

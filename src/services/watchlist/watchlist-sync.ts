@@ -26,6 +26,8 @@ const UNTRACKED = { track: false };
 const { fetchWatchlist, mergeWatchlist, removeWatchItem, lookUpSeminars } =
   watchlistApi.endpoints;
 
+class AccountChangedError extends Error {}
+
 function createSyncContext(
   dispatch: AppDispatch,
   getState: () => RootState,
@@ -37,7 +39,9 @@ function createSyncContext(
     async awaitResponse(request) {
       const data = await request.unwrap();
       if (selectUserId(getState()) !== userId) {
-        throw new Error(`userId changed from ${userId} during the request.`);
+        throw new AccountChangedError(
+          `userId changed from ${userId} during the request.`,
+        );
       }
       return data;
     },
@@ -123,6 +127,10 @@ export const watchlistSyncApi = api.injectEndpoints({
             ? synchronizeAccount(context)
             : refreshLocalSeminars(context));
         } catch (error) {
+          // The new account's own synchronization follows, so this is no failure.
+          if (error instanceof AccountChangedError) {
+            return { data: null };
+          }
           return { error: isApiError(error) ? error : toApiError(error) };
         }
         dispatch(watchlistSynced(Date.now()));

@@ -46,7 +46,15 @@ export function LocationFilter({ venueIds, resultCount }: LocationFilterProps) {
       <BottomSheet
         {...sheetProps}
         title={t('search.locations.title')}
+        isFullHeight
         onHidden={() => setSearchText('')}
+        header={
+          <SearchField
+            placeholder={t('search.locations.placeholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
         footer={
           <FilterSheetFooter
             resultCount={resultCount}
@@ -56,11 +64,6 @@ export function LocationFilter({ venueIds, resultCount }: LocationFilterProps) {
           />
         }
       >
-        <SearchField
-          placeholder={t('search.locations.placeholder')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
         {venues ? (
           <VenueChecklist
             venues={venues}
