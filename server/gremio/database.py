@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import Dialect, Executable, NullPool, event, make_url
+from sqlalchemy import Dialect, Executable, NullPool, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -26,13 +26,19 @@ def create_engine(database_url: str, *, pool_size: int | None = None) -> AsyncEn
         else {"pool_size": pool_size, "max_overflow": 0, "pool_timeout": POOL_TIMEOUT_SECONDS}
     )
     engine = create_async_engine(
-        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        "postgresql+asyncpg://",
         # Parameters hold personal data, and exception messages reach the log.
         hide_parameters=True,
         connect_args={
+            # asyncpg reads the URL as psql does, with options such as sslmode.
+            "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "command_timeout": pool_size and REQUEST_STATEMENT_TIMEOUT_SECONDS,
-            "server_settings": {"application_name": "gremio", "lock_timeout": LOCK_TIMEOUT},
+            "server_settings": {
+                "application_name": "gremio",
+                "lock_timeout": LOCK_TIMEOUT,
+                "jit": "off",
+            },
         },
         **pool_options,
     )

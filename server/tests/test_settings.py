@@ -1,6 +1,8 @@
 import pytest
 from pydantic import ValidationError
+from sqlalchemy import make_url, text
 
+from gremio.database import create_engine
 from gremio.settings import Settings
 from tests.support.settings import build_settings
 
@@ -24,3 +26,10 @@ def test_short_secret_is_refused_without_being_printed():
 
 def test_printed_settings_hide_the_database_password():
     assert "hunter2" not in repr(build_settings(**LOCATIONS))
+
+
+async def test_database_url_takes_the_options_that_psql_takes(database_url):
+    url = make_url(database_url).update_query_dict({"sslmode": "prefer"})
+
+    async with create_engine(url.render_as_string(hide_password=False)).connect() as connection:
+        assert await connection.scalar(text("SELECT current_database()")) == url.database

@@ -15,6 +15,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from gremio.accounts.errors import NotAuthenticatedError
 from gremio.bookings.errors import (
     BookingStatusError,
     DuplicateBookingError,
@@ -38,7 +39,9 @@ _STATUS_BY_INTENT = {
 _ERROR_BY_CONSTRAINT: dict[str | None, type[DomainError]] = {
     "booking_seminar_not_cancelled": SeminarCancelledError,
     "booking_open_reservation_limit": ReservationLimitError,
+    # The seminar or the account was deleted while the request waited for the lock.
     "booking_seminar_id_fkey": SeminarNotFoundError,
+    "booking_user_id_fkey": NotAuthenticatedError,
 }
 _FIELDS_FIXED_AT_START = {"needs_hotel", "arrive_prev_day", "note"}
 

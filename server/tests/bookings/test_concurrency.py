@@ -3,7 +3,7 @@ from collections import Counter
 
 import pytest
 
-from tests.bookings.api import post_booking
+from tests.bookings.api import get_error, post_booking
 from tests.bookings.builders import create_booking, sign_in_new_users
 from tests.bookings.database import (
     count_lock_waiters,
@@ -16,21 +16,13 @@ from tests.catalogue.builders import create_seminar
 from tests.support.waiting import wait_until
 
 
-@pytest.fixture
-def settings(settings):
-    # These tests assert on results, which must not depend on the speed of the machine.
-    return settings.model_copy(
-        update={"database_pool_size": 8, "booking_queue_timeout_seconds": 300}
-    )
-
-
 async def run_overlapping(sql, *, first, second):
     """Run `first` in a transaction of `sql`, and commit it once `second` waits for a lock."""
     async with sql.transaction():
         await first
         task = asyncio.create_task(second)
         await wait_until(lambda: count_lock_waiters(sql))
-    await task
+    return await task
 
 
 async def switch_lock_triggers(sql, action):
@@ -99,6 +91,26 @@ async def test_seat_that_frees_during_a_sql_promotion_is_given_once(session, sql
     )
 
     assert await get_statuses(sql, waiters) == ["reserved", "waitlisted"]
+
+
+@pytest.mark.parametrize(
+    ("statement", "expected"),
+    [
+        ("UPDATE seminar SET state = 'cancelled'", (409, "seminar_cancelled")),
+        ("DELETE FROM seminar", (404, "seminar_not_found")),
+        ("DELETE FROM user_account", (401, "not_authenticated")),
+    ],
+)
+async def test_change_that_commits_while_a_booking_waits_is_respected(
+    user_client, session, sql, statement, expected
+):
+    seminar = await create_seminar(session)
+
+    response = await run_overlapping(
+        sql, first=sql.execute(statement), second=post_booking(user_client, seminar.id)
+    )
+
+    assert get_error(response) == expected
 
 
 async def test_500_bookings_for_20_seats_with_cancellations(client, session, settings, sql):

@@ -1,10 +1,11 @@
 import pytest
 
 from gremio.bookings.models import BookingStatus
+from gremio.catalogue.models import SeminarState
 from tests.accounts.builders import create_user
 from tests.bookings.builders import create_booking
 from tests.bookings.database import assert_violates, count_statuses, get_statuses, set_status
-from tests.catalogue.builders import create_seminar
+from tests.catalogue.builders import create_past_seminar, create_seminar
 
 
 @pytest.fixture
@@ -21,6 +22,14 @@ async def test_state_follows_the_seat_count(session, sql):
     await set_status(sql, booking, "cancelled")
 
     assert tuple(await sql.fetchrow("SELECT booked_count, state FROM seminar")) == (0, "open")
+
+
+async def test_held_seminar_that_moves_into_the_future_is_open_again(session, sql):
+    await create_past_seminar(session, state=SeminarState.HELD)
+
+    await sql.execute("UPDATE seminar SET start_at = now() + '1 day', end_at = now() + '2 days'")
+
+    assert await sql.fetchval("SELECT state FROM seminar") == "open"
 
 
 async def test_first_waiter_gets_the_seat_after_unrelated_edits(sql, bookings):

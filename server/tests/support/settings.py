@@ -5,6 +5,8 @@ def build_settings(*, database_url, media_directory, **overrides):
     values = {
         "database_url": database_url,
         "database_pool_size": 4,
+        # Results must not depend on the speed of the machine.
+        "booking_queue_timeout_seconds": 300,
         "media_directory": media_directory,
         "jwt_secret": "jwt-secret-for-tests-0123456789abcdef",
         "back_office_token": "back-office-token-for-tests-0123456789",

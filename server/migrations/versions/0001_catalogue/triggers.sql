@@ -33,7 +33,8 @@ BEGIN
             CONSTRAINT = 'seminar_booked_count_is_derived',
             MESSAGE = format('booked_count of seminar %s is derived from its bookings', NEW.code);
     END IF;
-    IF NEW.state IN ('open', 'full') THEN
+    -- A held seminar that is moved into the future takes bookings again.
+    IF NEW.state IN ('open', 'full') OR (NEW.state = 'held' AND NEW.start_at > clock_timestamp()) THEN
         NEW.state := CASE WHEN NEW.booked_count >= NEW.capacity THEN 'full' ELSE 'open' END;
     END IF;
     RETURN NEW;
