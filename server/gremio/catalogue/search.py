@@ -18,6 +18,7 @@ from gremio.database import fetch_rows
 from gremio.errors import FieldError, InvalidInputError
 
 PAGE_SIZE = 20
+MAX_TERM_COUNT = 8
 
 _SURROUNDING_PUNCTUATION = ",.;:!?*()\"'„“”‚‘’«»"
 
@@ -42,10 +43,7 @@ _FILTERS: dict[str, ColumnElement[bool]] = {
 
 async def search_seminars(*, session: AsyncSession, search: SeminarSearch) -> SeminarPage:
     parameters = _get_filter_parameters(search)
-    terms = {
-        f"term_{index}": word.strip(_SURROUNDING_PUNCTUATION)
-        for index, word in enumerate(search.q.split())
-    }
+    terms = {f"term_{index}": term for index, term in enumerate(_split_terms(search.q))}
     statement = _build_statement(tuple(parameters), tuple(terms))
     rows = await fetch_rows(session, statement, **parameters, **terms)
 
@@ -59,6 +57,12 @@ async def search_seminars(*, session: AsyncSession, search: SeminarSearch) -> Se
     return SeminarPage.model_validate(
         {"items": rows, "next_cursor": next_cursor, "total_count": total_count}
     )
+
+
+def _split_terms(text: str) -> list[str]:
+    """Each term costs a lookup, so a long text is cut to its longest, most selective words."""
+    words = dict.fromkeys(word.strip(_SURROUNDING_PUNCTUATION) for word in text.split())
+    return sorted(filter(None, words), key=len, reverse=True)[:MAX_TERM_COUNT]
 
 
 def _get_filter_parameters(search: SeminarSearch) -> dict[str, object]:

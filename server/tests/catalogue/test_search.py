@@ -124,6 +124,13 @@ async def test_text_has_no_wildcards(client, session, query):
     assert await search_codes(client, q=query) == []
 
 
+async def test_long_text_is_matched_by_its_longest_words(client, session):
+    expected = await create_seminar(session, title="A b c d e f g h i dismissal")
+    await create_seminar(session, title="A b c d e f g h i")
+
+    assert await search_codes(client, q=expected.title) == [expected.code]
+
+
 async def test_text_follows_an_edit(client, session, sql):
     seminar = await create_seminar(session, title="Shift work")
 
