@@ -4,7 +4,7 @@ import { isNewer } from '../../services/api/record-versions';
 import type { SeminarSummary } from '../../services/api/types';
 import { seminarUpdated } from '../../services/realtime/realtime-actions';
 
-export const MAX_SUMMARY_COUNT = 500;
+const MAX_SUMMARY_COUNT = 500;
 
 /** By id, least recently received first. */
 type SeminarSummaries = Record<string, SeminarSummary>;

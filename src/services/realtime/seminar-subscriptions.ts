@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../platform/subscription';
 
 /** The server's limit for one socket. */
-export const MAX_SEMINAR_SUBSCRIPTIONS = 200;
+const MAX_SEMINAR_SUBSCRIPTIONS = 200;
 
 /** Collects the seminar ids of all mounted screens. Calls `onChange` once per batch of changes. */
 export function createSeminarSubscriptions(onChange: () => void) {
