@@ -62,7 +62,7 @@ async def test_coordinates_in_the_file_replace_the_postcode_lookup(import_rows, 
 
 
 async def test_names_match_stored_entries_in_any_spelling(session, import_rows, sql):
-    await create_topic(session, name="ARBEITSRECHT")
+    await create_topic(session, name="ARBEITSRECHT.")
     venue = await create_venue(session, city="Dresden", postcode="01067")
     await create_hotel(session, venue=venue, name="Mueller")
 

@@ -34,9 +34,9 @@ def quote_value(cell: Cell) -> str:
 
 
 def fold_name(text: str) -> str:
-    """Return the form in which names are compared: without case, umlauts or stray spaces."""
+    """Return the form in which names are compared: without case, umlauts, periods or padding."""
     folded_text = unicodedata.normalize("NFKC", text).casefold().translate(_UMLAUT_SPELLINGS)
-    return " ".join(folded_text.split())
+    return " ".join(folded_text.replace(".", " ").split())
 
 
 def fold_keyword(text: str) -> str:

@@ -23,11 +23,13 @@ _FORMATS = {
 }
 _ZERO_WIDTH_CHARACTER = re.compile("[\u200b\u2060\ufeff]")
 _CONTROL_CHARACTER = re.compile("[\x00-\x1f\x7f-\x9f\ud800-\udfff\ufffd]")
+_GARBLED_UMLAUT = re.compile("Ã[¤¶¼„–œŸ]")
 _SPREADSHEET_ERROR = re.compile(r"#(N/A|NV|NAME\?|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|DIV/0)!|##+)")
 # Thousands come in groups of three and cents have at most two digits, so 1.690 has one reading.
 _AMOUNT = re.compile(
     r"(?P<whole>\d+|[1-9]\d{0,2}(?P<group>[.,'’])\d{3})(?:(?!(?P=group))[.,](?P<cents>\d\d?|[-–]+))?"
 )
+_SCIENTIFIC_AMOUNT = re.compile(r"\d(?:[.,]\d+)?[eE]\+?0?\d")
 
 
 def parse_text(cell: Cell, max_length: int = MAX_TEXT_LENGTH) -> str:
@@ -37,6 +39,8 @@ def parse_text(cell: Cell, max_length: int = MAX_TEXT_LENGTH) -> str:
     if _CONTROL_CHARACTER.search("".join(lines)):
         raise ValueError("contains a control or undecodable character")
     text = "\n".join(lines).strip()
+    if _GARBLED_UMLAUT.search(text):
+        raise ValueError("has garbled umlauts; save the file again as CSV UTF-8 or XLSX")
     if _SPREADSHEET_ERROR.fullmatch(text):
         raise ValueError("is the error of a spreadsheet formula")
     if not text:
@@ -133,7 +137,10 @@ def _parse_amount(cell: Cell) -> Decimal | None:
     if isinstance(cell, float):
         # 15 digits, as a spreadsheet shows them, hide the binary rounding of a formula.
         return Decimal(format_cell(cell)) if 0 <= cell < 1e15 else None
-    match = _AMOUNT.fullmatch(format_cell(cell).replace(" ", ""))
+    text = format_cell(cell).replace(" ", "")
+    if _SCIENTIFIC_AMOUNT.fullmatch(text):
+        return Decimal(text.replace(",", "."))
+    match = _AMOUNT.fullmatch(text)
     if match is None or len(match["whole"]) > 15:
         return None
     whole, cents = (re.sub(r"\D", "", match[name] or "") for name in ("whole", "cents"))

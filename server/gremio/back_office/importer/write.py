@@ -9,7 +9,7 @@ from typing import Any
 
 import asyncpg
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, delete, insert, text
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, delete, text
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import SQLModel, col, func, select
@@ -21,6 +21,8 @@ from gremio.catalogue.models import Seminar, SeminarSpeaker
 BATCH_SIZE = 1000
 # Less than the API's lock timeout, so that a booking waits for an import and does not fail.
 MAX_UPDATE_MILLISECONDS = 2000
+# All values travel in this parameter. Table and column names never come from the file.
+_JSON_ROWS = "CAST(CAST(:rows AS text) AS jsonb)"
 
 ProgressCallback = Callable[[str], None]
 
@@ -57,10 +59,17 @@ async def _insert_rows(
     rows: list[dict[str, Any]],
     report_progress: ProgressCallback,
 ) -> None:
+    """One statement per batch, since the search index is flushed after each statement."""
+    table = model.__tablename__
     for start in range(0, len(rows), BATCH_SIZE):
         batch = rows[start : start + BATCH_SIZE]
-        await connection.execute(insert(model), batch)
-        report_progress(f"Writing {model.__tablename__}: {start + len(batch):,} of {len(rows):,}")
+        columns = ", ".join(batch[0])
+        statement = text(
+            f"INSERT INTO {table} ({columns})"
+            f" SELECT {columns} FROM jsonb_populate_recordset(CAST(NULL AS {table}), {_JSON_ROWS})"
+        )
+        await connection.execute(statement, {"rows": to_json(batch).decode()})
+        report_progress(f"Writing {table}: {start + len(batch):,} of {len(rows):,}")
 
 
 async def _update_rows(
@@ -70,14 +79,13 @@ async def _update_rows(
     changes = [{"id": record.id} | _omit_speaker_ids(record.list_changes()) for record in records]
     columns = ", ".join(sorted({name for change in changes for name in change} - {"id"}))
     if columns:
-        # The table and column names come from this package, never from the file.
         statement = text(
             f"UPDATE {model.__tablename__} AS target"
             f" SET ({columns}) = (SELECT {columns} FROM jsonb_populate_record(target, change))"
-            " FROM jsonb_array_elements(CAST(CAST(:changes AS text) AS jsonb)) AS change"
+            f" FROM jsonb_array_elements({_JSON_ROWS}) AS change"
             " WHERE target.id = CAST(change ->> 'id' AS uuid)"
         )
-        await connection.execute(statement, {"changes": to_json(changes).decode()})
+        await connection.execute(statement, {"rows": to_json(changes).decode()})
 
 
 async def _write_speakers(
