@@ -79,9 +79,14 @@ test('a short swipe keeps the seminar, and its card still opens', async ({
   const card = page.getByRole('button').filter({ hasText: 'Hamburg · ' });
 
   await swipeLeft(card, 30);
-  await card.click();
 
-  await expect(page.getByRole('heading', { name: 'BR-1042' })).toBeVisible();
+  // The card ignores presses until it has moved back.
+  await expect(async () => {
+    await card.click();
+    await expect(page.getByRole('heading', { name: 'BR-1042' })).toBeVisible({
+      timeout: 3000,
+    });
+  }).toPass();
   await expect(
     page.getByRole('button', { name: 'Remove from watchlist' }),
   ).toBeVisible();

@@ -8,6 +8,7 @@ import {
 } from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
+import { pressControl } from '../../../test/form-input';
 import { flushReplies, renderApp } from '../../../test/render-app';
 
 const LOOKUP_ROUTE = 'GET /seminars/by-code/BR-1042';
@@ -35,8 +36,7 @@ async function scanText(text) {
 
 async function submitCode(text) {
   fireEvent.changeText(screen.getByLabelText('Seminar code'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Open seminar' }));
-  await flushReplies();
+  await pressControl('Open seminar');
 }
 
 async function setAppState(status) {

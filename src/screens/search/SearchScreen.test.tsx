@@ -8,6 +8,7 @@ import {
   buildUpdatedAt,
 } from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
+import { pressControl } from '../../../test/form-input';
 import { flushReplies, renderApp } from '../../../test/render-app';
 
 const labourLaw = buildSeminar();
@@ -22,11 +23,6 @@ function renderSearch(replies = {}, options = {}) {
     replies: { 'GET /seminars': buildSeminarPage([labourLaw]), ...replies },
     ...options,
   });
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushReplies();
 }
 
 async function submitText(text) {
@@ -107,7 +103,7 @@ describe('free text', () => {
     await submitText('astronomy');
     expect(screen.getByText('No seminars match')).toBeOnTheScreen();
 
-    await press('button', 'Reset filters');
+    await pressControl('Reset filters');
 
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
     expect(screen.getByText('Labour law basics')).toBeOnTheScreen();
@@ -119,7 +115,7 @@ describe('changing a filter', () => {
     const { server } = await renderSearch();
     server.reply({ 'GET /seminars': createDeferredReply().promise });
 
-    await press('radio', 'Online');
+    await pressControl('Online', 'radio');
 
     expect(screen.getByText('Labour law basics')).toBeOnTheScreen();
     expect(screen.getByText('Searching…')).toBeOnTheScreen();
@@ -130,7 +126,7 @@ describe('changing a filter', () => {
     const { server } = await renderSearch();
     server.setDown(true);
 
-    await press('radio', 'Online');
+    await pressControl('Online', 'radio');
 
     expect(screen.getByText('You are offline')).toBeOnTheScreen();
     expect(screen.queryByText('Labour law basics')).toBeNull();
@@ -140,9 +136,9 @@ describe('changing a filter', () => {
     const { server } = await renderSearch();
     const onlineReply = createDeferredReply();
     server.reply({ 'GET /seminars': onlineReply.promise });
-    await press('radio', 'Online');
+    await pressControl('Online', 'radio');
     server.reply({ 'GET /seminars': buildSeminarPage([labourLaw]) });
-    await press('radio', 'In person');
+    await pressControl('In person', 'radio');
 
     onlineReply.resolve(buildSeminarPage([shiftWork]));
     await flushReplies();
@@ -182,7 +178,7 @@ describe('paging', () => {
       'GET /seminars': replyWithSecondPage(buildSeminarPage([shiftWork])),
     });
 
-    await press('button', 'Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Labour law basics')).toBeOnTheScreen();
     expect(screen.getByText('Shift work')).toBeOnTheScreen();
@@ -194,7 +190,7 @@ describe('failures', () => {
     const { server } = await renderSearch({ 'GET /seminars': fail(500) });
     server.reply({ 'GET /seminars': buildSeminarPage([labourLaw]) });
 
-    await press('button', 'Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Labour law basics')).toBeOnTheScreen();
   });

@@ -42,6 +42,7 @@ export const SwipeableSeminarRow = memo(function SwipeableSeminarRowContent({
 }) {
   const styles = useStyles();
   const { removeSeminar } = useWatchlistActions(seminar);
+  // The card moves with the pointer, so releasing it can count as a press.
   const [isSwiping, setIsSwiping] = useState(false);
 
   return (
@@ -50,14 +51,12 @@ export const SwipeableSeminarRow = memo(function SwipeableSeminarRowContent({
       overshootRight={false}
       renderRightActions={renderRemovalBackground}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={removeSeminar}
       containerStyle={styles.row}
       childrenContainerStyle={styles.card}
     >
-      <View style={isSwiping && styles.swiping}>
-        <WatchableSeminarCard seminar={seminar} />
-      </View>
+      <WatchableSeminarCard seminar={seminar} ignoresPress={isSwiping} />
     </Swipeable>
   );
 });
@@ -65,8 +64,6 @@ export const SwipeableSeminarRow = memo(function SwipeableSeminarRowContent({
 const useStyles = createThemedStyles(colors => ({
   row: { marginBottom: spacing.md },
   card: { paddingHorizontal: screenMargin },
-  // The card moves with the pointer, so releasing it would count as a press.
-  swiping: { pointerEvents: 'none' },
   background: {
     flex: 1,
     alignItems: 'flex-end',

@@ -11,17 +11,22 @@ import { WatchlistButton } from './WatchlistButton';
 
 interface WatchableSeminarCardProps {
   seminar: SeminarSummary;
+  ignoresPress?: boolean;
 }
 
 /** A live card with a bookmark, which opens its seminar. */
 export const WatchableSeminarCard = memo(function WatchableSeminarCardContent({
   seminar: listedSeminar,
+  ignoresPress = false,
 }: WatchableSeminarCardProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const seminar = useLiveSeminar(listedSeminar);
 
   function openSeminar() {
+    if (ignoresPress) {
+      return;
+    }
     // The bounded cache may have dropped the summary that the seminar page starts from.
     dispatch(seminarsReceived([seminar]));
     navigation.navigate('SeminarDetail', { seminarId: seminar.id });

@@ -7,6 +7,7 @@ import {
   buildTime,
 } from '../../../test/builders';
 import { fail } from '../../../test/fakes/fake-server';
+import { pressControl } from '../../../test/form-input';
 import { flushReplies, renderApp } from '../../../test/render-app';
 import { MAX_WATCHLIST_SIZE } from '../../services/watchlist/watchlist-rules';
 
@@ -29,11 +30,6 @@ function renderWatchlist(seminars, options = {}) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushReplies();
-}
-
 test('signed out, a watched seminar is listed and readable after an offline restart', async () => {
   const { store, services } = await renderApp({
     replies: {
@@ -41,7 +37,7 @@ test('signed out, a watched seminar is listed and readable after an offline rest
       'GET /seminars/seminar-1': buildSeminarDetail(),
     },
   });
-  await pressButton('Add to watchlist: Labour law basics');
+  await pressControl('Add to watchlist: Labour law basics');
   await store.flush();
   screen.unmount();
   await renderApp({ tab: 'Watchlist', services, isServerDown: true });
@@ -76,17 +72,17 @@ test('current seminars come first by date, then past and cancelled ones', async 
 test('Undo restores a removed seminar', async () => {
   const { server } = await renderWatchlist([seminar]);
   server.setDown(true);
-  await pressButton('Remove from watchlist: Labour law basics');
+  await pressControl('Remove from watchlist: Labour law basics');
   expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Labour law basics')).toBeOnTheScreen();
 });
 
 test("opening the tab shows another phone's addition", async () => {
   const { server, navigation } = await renderWatchlist([]);
-  await pressButton('Find a seminar');
+  await pressControl('Find a seminar');
   server.reply(buildReplies([buildSeminar({ id: 'other', title: 'Shifts' })]));
 
   act(() => navigation.navigate('Tabs', { screen: 'Watchlist' }));
@@ -108,7 +104,7 @@ test('a full watchlist refuses another seminar and names the limit', async () =>
   );
   await renderWatchlist(seminars, { tab: 'Search' });
 
-  await pressButton('Add to watchlist: Labour law basics');
+  await pressControl('Add to watchlist: Labour law basics');
 
   expect(screen.getByText(/holds 500 seminars at most/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Add to watchlist/)).toBeOnTheScreen();

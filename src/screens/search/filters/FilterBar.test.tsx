@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSeminar, buildSeminarPage } from '../../../../test/builders';
 import { fail } from '../../../../test/fakes/fake-server';
+import { pressControl } from '../../../../test/form-input';
 import { flushReplies, renderApp } from '../../../../test/render-app';
 import { searchRestrictedToVenue } from '../../../redux/slices/search-slice';
 import { resolveDateRange } from '../../../services/search/date-range';
@@ -35,16 +36,11 @@ async function renderFilters(replies = {}) {
   };
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushReplies();
-}
-
 test('choosing a topic searches for it and names it on the chip', async () => {
   const { getLastSearch } = await renderFilters();
 
-  await press('button', 'Topic: All topics');
-  await press('radio', 'Labour law');
+  await pressControl('Topic: All topics');
+  await pressControl('Labour law', 'radio');
 
   expect(getLastSearch().topic).toBe('topic-1');
   expect(
@@ -54,10 +50,10 @@ test('choosing a topic searches for it and names it on the chip', async () => {
 
 test('topics that failed to load can be loaded from the sheet', async () => {
   const { server } = await renderFilters({ 'GET /topics': fail(500) });
-  await press('button', 'Topic: All topics');
+  await pressControl('Topic: All topics');
   server.reply({ 'GET /topics': topics });
 
-  await press('button', 'Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('radio', { name: 'Labour law' })).toBeOnTheScreen();
 });
@@ -65,10 +61,10 @@ test('topics that failed to load can be loaded from the sheet', async () => {
 describe('locations', () => {
   test('several can be selected, and the sheet counts the results', async () => {
     const { getLastSearch } = await renderFilters();
-    await press('button', 'Location: All locations');
+    await pressControl('Location: All locations');
 
-    await press('checkbox', /München/);
-    await press('checkbox', /Hamburg/);
+    await pressControl(/München/, 'checkbox');
+    await pressControl(/Hamburg/, 'checkbox');
 
     expect(getLastSearch().venues).toEqual(['hamburg', 'munich']);
     expect(screen.getByText('Show 1 seminar')).toBeOnTheScreen();
@@ -78,7 +74,7 @@ describe('locations', () => {
     '%j finds München alone',
     async text => {
       await renderFilters();
-      await press('button', 'Location: All locations');
+      await pressControl('Location: All locations');
 
       fireEvent.changeText(screen.getByLabelText('City or postal code'), text);
 
@@ -89,7 +85,7 @@ describe('locations', () => {
   test('two venues in one city differ by their postcodes', async () => {
     await renderFilters();
 
-    await press('button', 'Location: All locations');
+    await pressControl('Location: All locations');
 
     expect(screen.getByText('Berlin (10115)')).toBeOnTheScreen();
     expect(screen.getByText('Berlin (14193)')).toBeOnTheScreen();
@@ -97,7 +93,7 @@ describe('locations', () => {
 
   test('a venue from the map replaces all other filters', async () => {
     const { store, getLastSearch } = await renderFilters();
-    await press('radio', 'Online');
+    await pressControl('Online', 'radio');
 
     await act(async () => store.dispatch(searchRestrictedToVenue('hamburg')));
     await flushReplies();
@@ -113,20 +109,20 @@ describe('locations', () => {
 describe('dates', () => {
   test('a preset is sent as dates', async () => {
     const { getLastSearch } = await renderFilters();
-    await press('button', 'Dates: Any time');
+    await pressControl('Dates: Any time');
 
-    await press('radio', 'Next 3 months');
+    await pressControl('Next 3 months', 'radio');
 
     expect(getLastSearch()).toMatchObject(resolveDateRange({ monthCount: 3 }));
   });
 
   test('the end cannot be picked before the start', async () => {
     await renderFilters();
-    await press('button', 'Dates: Any time');
-    await press('button', 'From: Any date');
+    await pressControl('Dates: Any time');
+    await pressControl('From: Any date');
     fireEvent(screen.getByTestId('date-picker'), 'change', '2099-03-01');
 
-    await press('button', 'Until: Any date');
+    await pressControl('Until: Any date');
 
     expect(screen.getByTestId('date-picker').props).toMatchObject({
       value: '2099-03-01',
@@ -136,8 +132,8 @@ describe('dates', () => {
 
   test('a picked date is sent, and the other end stays open', async () => {
     const { getLastSearch } = await renderFilters();
-    await press('button', 'Dates: Any time');
-    await press('button', 'Until: Any date');
+    await pressControl('Dates: Any time');
+    await pressControl('Until: Any date');
 
     fireEvent(screen.getByTestId('date-picker'), 'change', '2099-03-31');
     await flushReplies();
