@@ -113,6 +113,21 @@ async def test_change_that_commits_while_a_booking_waits_is_respected(
     assert get_error(response) == expected
 
 
+async def test_seminar_update_and_booking_update_do_not_deadlock(session, sql, other_sql):
+    booking = await create_booking(session)
+
+    async with sql.transaction():
+        await sql.execute("UPDATE booking SET note = 'Locked first'")
+        cancellation = asyncio.create_task(
+            other_sql.execute("UPDATE seminar SET state = 'cancelled'")
+        )
+        await wait_until(lambda: count_lock_waiters(sql))
+        await set_status(sql, booking, "cancelled")
+    await cancellation
+
+    assert tuple(await sql.fetchrow("SELECT state, booked_count FROM seminar")) == ("cancelled", 0)
+
+
 async def test_500_bookings_for_20_seats_with_cancellations(client, session, settings, sql):
     seminar = await create_seminar(session, capacity=20)
     all_headers = await sign_in_new_users(session, settings, 500)

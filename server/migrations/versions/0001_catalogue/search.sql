@@ -30,8 +30,7 @@ CREATE TABLE search_document (
     search_text text NOT NULL
 );
 
-CREATE INDEX search_document_text_index ON search_document
-USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX search_document_text_index ON search_document USING gin (search_text gin_trgm_ops);
 
 -- Returns the id of the document for this text, and indexes the text if it is new. A bulk update
 -- can call it before taking the booking lock. It runs as its owner, so that a writer needs no

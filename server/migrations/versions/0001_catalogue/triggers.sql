@@ -25,6 +25,19 @@ BEFORE INSERT OR UPDATE OF title, content_text, search_document_id ON seminar
 FOR EACH ROW EXECUTE FUNCTION assign_search_document();
 
 
+-- New texts wait in the index's pending list, because merging them in bulk is many times faster.
+-- Every search would have to scan that list, so each statement ends by merging it.
+CREATE FUNCTION flush_search_index() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    PERFORM gin_clean_pending_list('search_document_text_index');
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER flush_search_index AFTER INSERT OR UPDATE OF title, content_text ON seminar
+FOR EACH STATEMENT EXECUTE FUNCTION flush_search_index();
+
+
 CREATE FUNCTION derive_seminar_state() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     -- Depth 1 is a client's statement; the seat triggers write from a greater depth.
