@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { getButton, getHeading } from './support/bookings';
+import { getButton, getHeading } from './support/locators';
 import { expect, test } from './support/fixtures';
 
 function toCalendarTime(time: Date) {

@@ -1,9 +1,6 @@
-import {
-  getButton,
-  getHeading,
-  getSeminarCard,
-  setBookingStatus,
-} from './support/bookings';
+import { createRegistrationSteps } from './support/account';
+import { getSeminarCard, setBookingStatus } from './support/bookings';
+import { getButton, getHeading } from './support/locators';
 import { expect, test } from './support/fixtures';
 
 test('check 6: reserving adds a reserved row to My Seminars', async ({
@@ -104,6 +101,28 @@ test('a signed-out user returns to the Booking Sheet after signing in', async ({
   await expect(getSeminarCard(page, seminar)).toContainText(
     'Pending confirmation',
   );
+});
+
+test('a new user returns to the Booking Sheet after registering', async ({
+  page,
+  app,
+  t,
+  createSeminar,
+}) => {
+  const seminar = await createSeminar();
+  const steps = createRegistrationSteps(page, t);
+  await app.openSeminar(seminar.code);
+
+  await getButton(page, 'Reserve').click();
+  await getButton(page, 'Create account').click();
+  await steps.enterLogin(`${seminar.code}@example.org`);
+  await steps.enterContact();
+  await steps.enterWorkplace();
+  await steps.pressNext();
+  await steps.acceptTerms();
+  await getButton(page, 'Confirm reservation').click();
+
+  await expect(getSeminarCard(page, seminar)).toContainText('Reserved');
 });
 
 test('the free places follow other bookings live', async ({

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getHeading } from './support/bookings';
+import { getButton, getHeading } from './support/locators';
 import { expect, test } from './support/fixtures';
 
 const REASON = 'Neu gewählt, bisher ohne Schulung';

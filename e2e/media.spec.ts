@@ -1,4 +1,5 @@
-import { getButton, getHeading, publishDemoMedia } from './support/bookings';
+import { publishDemoMedia } from './support/bookings';
+import { getButton, getHeading } from './support/locators';
 import { test as base, expect } from './support/fixtures';
 
 // Starts signed in, on the page of a seminar that the user has attended.

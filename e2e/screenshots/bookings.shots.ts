@@ -1,4 +1,5 @@
-import { getButton, getHeading, LONG_TITLE } from '../support/bookings';
+import { LONG_TITLE } from '../support/bookings';
+import { getButton, getHeading } from '../support/locators';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('My Seminars without bookings', async ({
@@ -54,7 +55,7 @@ test('My Seminars', async ({
     [
       'reserved',
       {
-        title: 'Labour law I: contracts, pay and working time',
+        title: 'Employment contracts, pay and working time',
         city: 'Hamburg',
         startsInDays: 15,
       },

@@ -1,4 +1,5 @@
-import { getButton, publishDemoMedia } from '../support/bookings';
+import { publishDemoMedia } from '../support/bookings';
+import { getButton } from '../support/locators';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('media', async ({
@@ -44,7 +45,6 @@ test('media', async ({
   await captureScreen('pdf-viewer-offline');
 
   await context.setOffline(false);
-  await getButton(page, t('common.retry')).click();
   await expect(firstPdfPage).toBeVisible();
   await captureScreen('pdf-viewer-certificate');
 });

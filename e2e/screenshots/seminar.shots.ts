@@ -1,4 +1,5 @@
-import { getButton, getHeading, LONG_TITLE } from '../support/bookings';
+import { LONG_TITLE } from '../support/bookings';
+import { getButton, getHeading } from '../support/locators';
 import { expect, test } from '../support/screenshot-fixtures';
 
 const FULL_PAGE = { height: 2300 };
@@ -18,7 +19,6 @@ test('signed out', async ({
 
   await openSeminar('BR-1042');
   await captureScreen('open');
-  await captureScreen('open-whole', FULL_PAGE);
 
   await getButton(page, t('seminar.share.action')).click();
   await captureScreen('share');
@@ -45,7 +45,7 @@ test('signed out', async ({
     await captureScreen(stateName);
   }
 
-  await openSeminar('UM-1701');
+  await openSeminar((await createSeminar({ priceCents: null })).code);
   await context.setOffline(true);
   await expect(page.getByText(t('seminar.weather.unavailable'))).toBeVisible();
   await captureScreen('offline');
@@ -57,12 +57,12 @@ test('without data', async ({ page, app, t, captureScreen }) => {
   await captureScreen('not-found');
 
   await page.route('**/seminars/by-code/*', () => {});
-  await app.openSeminar('BR-1042');
+  await app.openSeminar('BR-1038');
   await expect(page.getByRole('progressbar').first()).toBeVisible();
   await captureScreen('loading');
 
   await page.route('**/seminars/by-code/*', route => route.abort());
-  await app.openSeminar('BR-1042');
+  await app.openSeminar('BR-1038');
   await expect(getButton(page, t('common.retry'))).toBeVisible();
   await captureScreen('error');
 });
@@ -106,4 +106,8 @@ test('with a booking', async ({
     await captureScreen(stateName);
   }
   await captureScreen('booked-whole', FULL_PAGE);
+
+  await app.openSeminar('BR-1042');
+  await expect(page.getByText(t('seminar.weather.credit'))).toBeVisible();
+  await captureScreen('open-whole', FULL_PAGE);
 });

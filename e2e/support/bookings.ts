@@ -27,14 +27,6 @@ export function setBookingStatus(
   ]);
 }
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
 /** Locates the seminar's card in My Seminars. Its name ends with the status chip. */
 export function getSeminarCard(page: Page, seminar: { title: string }) {
   return page.getByRole('button', { name: seminar.title });

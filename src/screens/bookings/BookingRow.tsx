@@ -79,5 +79,5 @@ export const BookingRow = memo(function BookingRowContent({
 
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.md },
-  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 70 },
 });

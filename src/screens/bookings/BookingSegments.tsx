@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { PullToRefresh } from '../../components/layout/PullToRefresh';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { UnverifiedEmailBanner } from '../../components/states/UnverifiedEmailBanner';
 import { useSeminarSubscription } from '../../hooks/useSeminarSubscription';
 import type { TabParamList } from '../../navigation/routes';
 import type { Booking } from '../../services/api/types';
@@ -82,6 +83,7 @@ export function BookingSegments({
       </View>
       {rows.length === 0 ? (
         <ScreenScrollView refreshControl={refreshControl}>
+          <UnverifiedEmailBanner />
           <EmptySegment segment={bookings.length > 0 ? segment : undefined} />
         </ScreenScrollView>
       ) : (
@@ -97,6 +99,7 @@ export function BookingSegments({
               onShowOptions={setOptionsBookingId}
             />
           )}
+          ListHeaderComponent={<UnverifiedEmailBanner style={styles.banner} />}
           onLoad={scrollToSelectedBooking}
           // Otherwise a row that arrives at the top would stay out of view.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -116,5 +119,6 @@ export function BookingSegments({
 
 const styles = StyleSheet.create({
   segments: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
+  banner: { marginBottom: spacing.md },
   list: { paddingHorizontal: screenMargin, paddingBottom: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import {
   buildBooking,
+  buildProfile,
   buildSeminar,
   buildTime,
   buildUpdatedAt,
@@ -39,6 +40,14 @@ test('without bookings it links to Search', async () => {
   await pressButton('Find a seminar');
 
   expect(navigation.getCurrentRoute().name).toBe('Search');
+});
+
+test('an unverified user is reminded above the list', async () => {
+  await renderBookings([buildBooking()], {
+    'GET /me': buildProfile({ emailVerified: false }),
+  });
+
+  expect(screen.getByRole('button', { name: 'Resend' })).toBeOnTheScreen();
 });
 
 test('Retry replaces a failure with the list', async () => {

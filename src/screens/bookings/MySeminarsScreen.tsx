@@ -1,6 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SeminarListSkeleton } from '../../components/cards/SeminarListSkeleton';
 import { Screen } from '../../components/layout/Screen';
@@ -9,12 +9,13 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
-import { UnverifiedEmailBanner } from '../../components/states/UnverifiedEmailBanner';
+import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
+import { useToast } from '../../components/states/Toast';
 import { useMyBookings } from '../../hooks/useAccountQueries';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import type { TabScreenProps } from '../../navigation/routes';
 import { getErrorText } from '../../services/api/error-text';
-import { screenMargin, spacing } from '../../themes/metrics';
+import { radii, screenMargin, sizes, spacing } from '../../themes/metrics';
 import { BookingSegments } from './BookingSegments';
 
 export function MySeminarsScreen({
@@ -22,9 +23,17 @@ export function MySeminarsScreen({
   route,
 }: TabScreenProps<'MySeminars'>) {
   const { t } = useTranslation();
+  const showToast = useToast();
   const isSignedIn = useIsSignedIn();
   const { bookings, error, isFetching, fulfilledTimeStamp, refetch } =
     useMyBookings();
+
+  async function refreshBookings() {
+    const result = await refetch();
+    if (result.error) {
+      showToast({ message: getErrorText(result.error, t) });
+    }
+  }
 
   function renderPlaceholder() {
     if (!isSignedIn) {
@@ -51,23 +60,25 @@ export function MySeminarsScreen({
         isRetrying={isFetching}
       />
     ) : (
-      <SeminarListSkeleton cardCount={3} />
+      <>
+        <Skeleton>
+          <SkeletonBlock height={sizes.touchTarget} radius={radii.pill} />
+        </Skeleton>
+        <SeminarListSkeleton cardCount={3} />
+      </>
     );
   }
 
   return (
     <Screen>
       <TabHeader title={t('common.tabs.MySeminars')} />
-      <View style={styles.banners}>
-        <OfflineBanner updatedAt={fulfilledTimeStamp} style={styles.banner} />
-        <UnverifiedEmailBanner style={styles.banner} />
-      </View>
+      <OfflineBanner updatedAt={fulfilledTimeStamp} style={styles.banner} />
       {bookings ? (
         <BookingSegments
           bookings={bookings}
           selection={route.params}
           onSelect={navigation.replaceParams}
-          onRefresh={refetch}
+          onRefresh={refreshBookings}
         />
       ) : (
         <ScreenScrollView>{renderPlaceholder()}</ScreenScrollView>
@@ -77,6 +88,5 @@ export function MySeminarsScreen({
 }
 
 const styles = StyleSheet.create({
-  banners: { paddingHorizontal: screenMargin },
-  banner: { marginBottom: spacing.md },
+  banner: { marginHorizontal: screenMargin, marginBottom: spacing.md },
 });

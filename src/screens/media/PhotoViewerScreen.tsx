@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -10,10 +12,12 @@ import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useGetMediaQuery } from '../../services/api/attendance-api';
 import { getErrorText } from '../../services/api/error-text';
+import { ThemeProvider } from '../../themes/theme';
 import { PhotoPager } from './PhotoPager';
 
 export function PhotoViewerScreen({ route }: StackScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { seminarId, mediaId } = route.params;
   // The refetch on mount renews signed URLs that expired while the page was open.
   const { currentData, error, refetch } = useGetMediaQuery(seminarId);
@@ -21,9 +25,16 @@ export function PhotoViewerScreen({ route }: StackScreenProps<'PhotoViewer'>) {
 
   if (photos?.length) {
     return (
-      <Screen>
-        <PhotoPager photos={photos} initialId={mediaId} onRenewUrls={refetch} />
-      </Screen>
+      <ThemeProvider appearance="dark">
+        {isFocused && <StatusBar barStyle="light-content" />}
+        <Screen>
+          <PhotoPager
+            photos={photos}
+            initialId={mediaId}
+            onRenewUrls={refetch}
+          />
+        </Screen>
+      </ThemeProvider>
     );
   }
 

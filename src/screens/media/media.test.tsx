@@ -92,6 +92,17 @@ describe('flipchart', () => {
     expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
   });
 
+  test('Retry replaces a stored copy that cannot be displayed', async () => {
+    const { services } = await renderCompletedSeminar();
+    await pressButton(/Results/);
+    fireEvent(await screen.findByTestId('pdf-viewer'), 'error', 'unreadable');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
+    expect(services.files.download).toHaveBeenCalledTimes(2);
+  });
+
   test('says so when it was withdrawn', async () => {
     const { server } = await renderCompletedSeminar();
     server.reply({ [mediaRoute]: [] });
@@ -117,6 +128,17 @@ describe('document', () => {
         fileName: 'Teilnahmebescheinigung BR-1042.pdf',
       }),
     );
+  });
+
+  test('loads by itself when the connection returns', async () => {
+    const { services } = await renderCompletedSeminar();
+    act(() => services.connectivity.setConnected(false));
+    services.files.download.mockRejectedValueOnce(new DownloadError(null));
+    await pressButton('Certificate');
+
+    act(() => services.connectivity.setConnected(true));
+
+    expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
   });
 
   test('can be shared after another app has shown it', async () => {

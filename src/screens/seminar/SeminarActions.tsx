@@ -87,7 +87,7 @@ function StartButtons({
   const getButtonProps = (intent: BookingIntent) => ({
     isDisabled: isOffline,
     onPress: () => onStartBooking(intent),
-    style: styles.button,
+    style: [styles.button, styles.startButton],
   });
 
   return seminar.freePlaces === 0 ? (
@@ -148,7 +148,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.lg,
   },
-  // With large text a label exceeds its share, and the buttons then stack.
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, maxWidth: '100%' },
+  // With large text a label exceeds its half, and the buttons then stack.
+  startButton: { minWidth: '48%' },
   hint: { flexGrow: 1, flexShrink: 1, flexBasis: 90, textAlign: 'right' },
 });

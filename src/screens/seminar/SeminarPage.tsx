@@ -1,3 +1,4 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -7,15 +8,18 @@ import { PullToRefresh } from '../../components/layout/PullToRefresh';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { Banner } from '../../components/states/Banner';
 import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { useMyBookings } from '../../hooks/useAccountQueries';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { useSeminar } from '../../hooks/useSeminar';
 import { useAppDispatch } from '../../redux/hooks';
 import { api } from '../../services/api/api';
 import { getErrorText } from '../../services/api/error-text';
 import type { SeminarSummary } from '../../services/api/types';
 import { findSeminarBooking } from '../../services/bookings/booking-rules';
+import { formatStatusHint } from '../../services/bookings/booking-texts';
 import { isOver } from '../../services/catalogue/seminar-facts';
 import { AddToCalendarButton } from '../bookings/actions/AddToCalendarButton';
 import { BookingSheet } from '../bookings/forms/BookingSheet';
@@ -37,6 +41,7 @@ interface SeminarPageProps {
 /** Shows what `seminar` already tells, and the rest when `query` delivers it. */
 export function SeminarPage({ seminar, query }: SeminarPageProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const dispatch = useAppDispatch();
   const scrollViewRef = useRef<ScrollView>(null);
   const { bookings } = useMyBookings();
@@ -72,6 +77,13 @@ export function SeminarPage({ seminar, query }: SeminarPageProps) {
         ref={scrollViewRef}
         refreshControl={<PullToRefresh onRefresh={refreshPage} />}
       >
+        {booking?.status === 'cancelled' && (
+          <Banner
+            tone="danger"
+            icon={CircleX}
+            message={formatStatusHint(booking, language, t)}
+          />
+        )}
         <SeminarFacts seminar={seminar} booking={currentBooking} />
         {!isOver(seminar) && (
           <AddToCalendarButton
@@ -83,7 +95,7 @@ export function SeminarPage({ seminar, query }: SeminarPageProps) {
             }}
           />
         )}
-        {booking && <BookingSections booking={booking} />}
+        {currentBooking && <BookingSections booking={currentBooking} />}
         {detail && (
           <DetailSections
             seminar={{ ...detail, ...seminar }}

@@ -49,7 +49,9 @@ export function formatStatusHint(
     case 'booked':
       return formatTimeUntilStart(booking.seminar, t);
     case 'completed':
-      return t('bookings.hints.attended');
+      return t('bookings.hints.endedOn', {
+        date: formatDate(booking.seminar.endAt, language),
+      });
     case 'cancelled':
       return t(
         `bookings.cancellationReasons.${booking.cancellationReason ?? 'provider'}`,

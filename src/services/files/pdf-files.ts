@@ -37,14 +37,15 @@ export function getFlipchartKey(mediaId: string): string {
   return `media-${mediaId}`;
 }
 
-/** A flipchart never changes, so a stored copy needs no request. */
+/** A flipchart never changes, so a stored copy needs no request. A retry replaces a damaged one. */
 function loadFlipchart(
   { seminarId, mediaId }: FlipchartSource,
   fileName: string,
+  isRetry: boolean,
 ): AppThunk<Promise<LoadedPdf>> {
   return async (dispatch, _getState, { services: { files } }) => {
     const key = getFlipchartKey(mediaId);
-    const storedFile = await files.find(key);
+    const storedFile = isRetry ? null : await files.find(key);
     if (storedFile) {
       return { file: storedFile, mayBeOutdated: false };
     }
@@ -95,8 +96,9 @@ function loadDocument(
 export function loadPdf(
   source: PdfSource,
   fileName: string,
+  isRetry: boolean,
 ): AppThunk<Promise<LoadedPdf>> {
   return 'mediaId' in source
-    ? loadFlipchart(source, fileName)
+    ? loadFlipchart(source, fileName, isRetry)
     : loadDocument(source, fileName);
 }

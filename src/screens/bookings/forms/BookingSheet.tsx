@@ -82,9 +82,13 @@ export function BookingSheet({ seminar, intent, onClosed }: BookingSheetProps) {
           description={`${formatLocation(seminar, t)} · ${formatFee(seminar, language, t)}`}
         />
         <OverlapWarnings seminar={seminar} />
-        <Text color="textSecondary">{t(`bookings.sheet.${kind}.message`)}</Text>
-        <AnswerFields seminar={seminar} />
+        {kind !== 'book' && (
+          <Text color="textSecondary">
+            {t(`bookings.sheet.${kind}.message`)}
+          </Text>
+        )}
         <CancellationTerms />
+        <AnswerFields seminar={seminar} />
       </FormSheet>
     </ApiForm>
   );

@@ -7,8 +7,9 @@ import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { useSheetPresence } from '../../../components/sheets/useSheetPresence';
 import { ErrorBanner } from '../../../components/states/ErrorBanner';
 import { OfflineBanner } from '../../../components/states/OfflineBanner';
+import { Text } from '../../../components/text/Text';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOffline } from '../../../hooks/useIsOffline';
-import { DiscardQuestion } from './DiscardQuestion';
 
 interface FormSheetProps {
   title: string;
@@ -32,6 +33,7 @@ export function FormSheet({
     useFormState();
   const { close, ...presenceProps } = useSheetPresence(onClosed);
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  useAnnouncement(isAskingToDiscard ? t('profile.discard.title') : undefined);
   const closeAfterSubmit = useEffectEvent(close);
 
   useEffect(() => {
@@ -40,7 +42,7 @@ export function FormSheet({
     }
   }, [submitSucceeded]);
 
-  // The fields unmount while Sign In covers the sheet, and react-final-form resets an unregistered field.
+  // The fields unmount behind Sign In or the discard question, and react-final-form resets an unregistered field.
   useEffect(() => {
     const unregisterFunctions = Object.keys(form.getState().values).map(name =>
       form.registerField(name, () => {}, {}),
@@ -64,29 +66,49 @@ export function FormSheet({
     }
   }
 
+  // The same sheet asks, because iOS cannot dismiss two stacked modals at once.
+  if (isAskingToDiscard) {
+    const keepEditing = () => setIsAskingToDiscard(false);
+    return (
+      <BottomSheet
+        {...presenceProps}
+        title={t('profile.discard.title')}
+        onClose={keepEditing}
+        footer={
+          <>
+            <Button
+              variant="danger"
+              label={t('profile.discard.confirm')}
+              onPress={close}
+            />
+            <Button
+              variant="muted"
+              label={t('profile.discard.dismiss')}
+              onPress={keepEditing}
+            />
+          </>
+        }
+      >
+        <Text color="textSecondary">{t('profile.discard.message')}</Text>
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       {...presenceProps}
       title={title}
       onClose={handleCloseRequest}
       footer={
-        isAskingToDiscard ? (
-          <DiscardQuestion
-            onDiscard={close}
-            onKeep={() => setIsAskingToDiscard(false)}
+        <>
+          <OfflineBanner />
+          <ErrorBanner message={isOffline ? undefined : submitError} />
+          <Button
+            label={submitLabel ?? t('bookings.form.save')}
+            isDisabled={isOffline}
+            isLoading={submitting || submitSucceeded}
+            onPress={form.submit}
           />
-        ) : (
-          <>
-            <OfflineBanner />
-            <ErrorBanner message={isOffline ? undefined : submitError} />
-            <Button
-              label={submitLabel ?? t('bookings.form.save')}
-              isDisabled={isOffline}
-              isLoading={submitting || submitSucceeded}
-              onPress={form.submit}
-            />
-          </>
-        )
+        </>
       }
     >
       {children}

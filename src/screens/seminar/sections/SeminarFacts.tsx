@@ -1,5 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import History from 'lucide-react-native/icons/history';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
@@ -9,11 +10,12 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/cards/Chip';
 import { ChipRow } from '../../../components/cards/ChipRow';
 import { FactRow } from '../../../components/cards/FactRow';
+import type { IconGlyph } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { Booking, SeminarSummary } from '../../../services/api/types';
 import {
-  acceptsBookings,
+  type Availability,
   availabilityTones,
   getAvailability,
 } from '../../../services/catalogue/availability';
@@ -28,6 +30,15 @@ import {
 } from '../../../services/catalogue/seminar-texts';
 import { spacing } from '../../../themes/metrics';
 import { formatLongDateRange } from '../../../utils/date-format';
+
+const availabilityIcons: Record<Availability, IconGlyph> = {
+  free: Users,
+  few: Users,
+  full: Users,
+  started: History,
+  past: History,
+  cancelled: CalendarX,
+};
 
 interface SeminarFactsProps {
   seminar: SeminarSummary;
@@ -78,7 +89,7 @@ export function SeminarFacts({ seminar, booking }: SeminarFactsProps) {
         description={describeLocation()}
       />
       <FactRow
-        icon={acceptsBookings(seminar) ? Users : CalendarX}
+        icon={availabilityIcons[availability]}
         tone={availabilityTones[availability]}
         label={
           availability === 'free' || availability === 'few'

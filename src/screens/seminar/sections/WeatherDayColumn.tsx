@@ -22,8 +22,8 @@ const conditionIcons: Record<
   WeatherDay['condition'],
   { glyph: IconGlyph; color: ColorName }
 > = {
-  clear: { glyph: Sun, color: 'warning' },
-  partlyCloudy: { glyph: CloudSun, color: 'warning' },
+  clear: { glyph: Sun, color: 'sunshine' },
+  partlyCloudy: { glyph: CloudSun, color: 'sunshine' },
   cloudy: { glyph: Cloud, color: 'info' },
   fog: { glyph: CloudFog, color: 'textSecondary' },
   drizzle: { glyph: CloudDrizzle, color: 'info' },
