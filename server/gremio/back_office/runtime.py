@@ -10,7 +10,7 @@ from typing import Annotated, ParamSpec
 import asyncpg
 import typer
 from pydantic import ValidationError
-from sqlalchemy.exc import ArgumentError, DBAPIError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -27,12 +27,7 @@ OverwriteOption = Annotated[bool, typer.Option("--overwrite", help="Replace an e
 
 
 def create_command_engine() -> AsyncEngine:
-    try:
-        return create_engine(DatabaseSettings().database_url)
-    except ArgumentError:
-        raise CommandError(
-            "DATABASE_URL is not a URL of the form postgresql://user:password@host:5432/database."
-        ) from None
+    return create_engine(DatabaseSettings().database_url)
 
 
 def begin_command_session() -> AbstractAsyncContextManager[AsyncSession]:
@@ -56,20 +51,27 @@ def wrap_command(
                 for detail in error.errors()
             )
         except (DBAPIError, asyncpg.PostgresError) as error:
-            cause = error.driver_exception if isinstance(error, DBAPIError) else error
-            message = f"PostgreSQL reports: {cause}"
-            if isinstance(cause, asyncpg.UndefinedTableError):
-                message += "\nMigrate the database with `alembic upgrade head`."
+            message = _describe_database_error(error)
         except BrokenPipeError:
             # The reader of a pipe, such as `head`, has left. Typer ends quietly.
             raise
         except OSError as error:
-            subject = error.filename or "Cannot reach the server in DATABASE_URL"
-            message = f"{subject}: {error.strerror or repr(error)}"
+            message = f"{error.filename}: {error.strerror}" if error.filename else str(error)
         print_diagnostic(message)
         raise typer.Exit(1)
 
     return run_command
+
+
+def _describe_database_error(error: Exception) -> str:
+    cause = error.driver_exception if isinstance(error, DBAPIError) else error
+    match cause:
+        case asyncpg.ClientConfigurationError():
+            return f"DATABASE_URL is not a URL that PostgreSQL accepts: {cause}"
+        case asyncpg.UndefinedTableError():
+            return f"The database is not migrated ({cause}). Run `alembic upgrade head`."
+        case _:
+            return f"PostgreSQL reports: {cause}"
 
 
 def write_output_file(path: Path, content: bytes, *, overwrite: bool) -> None:

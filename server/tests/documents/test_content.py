@@ -1,40 +1,17 @@
-import asyncio
 from datetime import UTC, date, datetime
 
 import pytest
 
 from gremio.accounts.models import Role
-from tests.accounts.builders import create_user, sign_in
-from tests.bookings.builders import create_booking
+from gremio.documents.service import DocumentKind
 from tests.catalogue.builders import create_hotel, create_seminar, create_speaker
-from tests.support.pdf import read_pdf, read_pdf_text
+from tests.support.pdf import read_pdf
 
-KINDS = ["resolution", "employerNotice", "certificate"]
-LETTER_KINDS = KINDS[:2]
+LETTER_KINDS = [DocumentKind.RESOLUTION, DocumentKind.EMPLOYER_NOTICE]
 MARKUP = '<b>fett</b> & <img src="missing.png"/> &amp; {name} <para'
 
 
-@pytest.fixture
-def request_document(client, session, settings):
-    async def request_document(kind, *, user=None, seminar=None, **booking):
-        booking.setdefault("status", "completed" if kind == "certificate" else "reserved")
-        user = await create_user(session, **user or {})
-        row = await create_booking(session, user=user, seminar=seminar, **booking)
-        headers = await sign_in(session, settings, user)
-        return await client.get(f"/bookings/{row.id}/documents/{kind}", headers=headers)
-
-    return request_document
-
-
-@pytest.fixture
-def fetch_text(request_document):
-    async def fetch_text(kind, **options):
-        return read_pdf_text((await request_document(kind, **options)).raise_for_status().content)
-
-    return fetch_text
-
-
-@pytest.mark.parametrize("kind", KINDS)
+@pytest.mark.parametrize("kind", DocumentKind)
 async def test_document_names_participant_seminar_and_provider(session, fetch_text, kind):
     seminar = await create_seminar(session, code="BR-1042")
 
@@ -145,7 +122,7 @@ async def test_online_seminar_shows_no_link_lodging_or_travel(session, fetch_tex
     assert [word for word in ("meet.example", "Übernachtung", "Reisekosten") if word in text] == []
 
 
-@pytest.mark.parametrize("kind", KINDS)
+@pytest.mark.parametrize("kind", DocumentKind)
 async def test_times_are_in_berlin_on_both_sides_of_the_clock_change(session, fetch_text, kind):
     seminar = await create_seminar(
         session,
@@ -159,7 +136,7 @@ async def test_times_are_in_berlin_on_both_sides_of_the_clock_change(session, fe
     assert "1. April 2047, 16:00 Uhr" in text
 
 
-@pytest.mark.parametrize("kind", KINDS)
+@pytest.mark.parametrize("kind", DocumentKind)
 async def test_name_outside_latin_1_and_long_title_print_in_full(session, fetch_text, kind):
     title = ("Arbeitszeit und Mitbestimmung " * 7)[:199] + "!"
     seminar = await create_seminar(session, title=title)
@@ -170,7 +147,7 @@ async def test_name_outside_latin_1_and_long_title_print_in_full(session, fetch_
     assert title in text
 
 
-@pytest.mark.parametrize("kind", KINDS)
+@pytest.mark.parametrize("kind", DocumentKind)
 async def test_markup_prints_literally(session, fetch_text, kind):
     seminar = await create_seminar(session, title=f"Title {MARKUP}", agenda_text=MARKUP)
 
@@ -188,7 +165,7 @@ async def test_emoji_is_dropped_and_a_letter_without_glyph_is_marked(fetch_text)
     )
 
 
-@pytest.mark.parametrize("kind", KINDS)
+@pytest.mark.parametrize("kind", DocumentKind)
 async def test_text_longer_than_a_page_continues(session, fetch_text, kind):
     agenda = "\n".join(f"Punkt {number}" for number in range(200))
     seminar = await create_seminar(session, title="W" * 300, agenda_text=agenda)
@@ -201,67 +178,9 @@ async def test_text_longer_than_a_page_continues(session, fetch_text, kind):
     assert ("Schluss" if kind == "resolution" else "Punkt 199") in text
 
 
-@pytest.mark.parametrize("kind", KINDS)
+@pytest.mark.parametrize("kind", DocumentKind)
 async def test_pages_are_a4_with_embedded_fonts(request_document, kind):
     for page in read_pdf((await request_document(kind)).content).pages:
         assert (round(page.mediabox.width), round(page.mediabox.height)) == (595, 842)
         for font in page["/Resources"]["/Font"].values():
             assert "/FontFile2" in font["/FontDescriptor"]
-
-
-async def test_response_is_a_private_attachment_without_user_text(session, request_document):
-    seminar = await create_seminar(session, code="BR-1042", title='"\r\nX-Injected: 1')
-
-    response = await request_document("resolution", seminar=seminar)
-
-    assert response.headers["content-type"] == "application/pdf"
-    assert response.headers["cache-control"] == "no-store"
-    assert (
-        response.headers["content-disposition"] == 'attachment; filename="resolution-BR-1042.pdf"'
-    )
-
-
-@pytest.mark.parametrize("status", ["waitlisted", "reserved", "pendingConfirmation", "booked"])
-async def test_every_active_booking_has_a_resolution(session, request_document, status):
-    seminar = await create_seminar(session, capacity=0 if status == "waitlisted" else 1)
-
-    assert (await request_document("resolution", seminar=seminar, status=status)).is_success
-
-
-@pytest.mark.parametrize("role", [Role.DISABILITY_REP, Role.OTHER])
-async def test_resolution_is_refused_for_a_role_without_one(request_document, role):
-    response = await request_document("resolution", user={"role": role})
-
-    assert (response.status_code, response.json()["code"]) == (409, "document_not_for_role")
-
-
-@pytest.mark.parametrize(
-    ("kind", "status"),
-    [
-        ("certificate", "booked"),
-        ("certificate", "cancelled"),
-        ("resolution", "cancelled"),
-        ("employerNotice", "completed"),
-    ],
-)
-async def test_document_is_refused_in_another_status(request_document, kind, status):
-    response = await request_document(kind, status=status)
-
-    assert (response.status_code, response.json()["code"]) == (409, "document_not_for_status")
-
-
-@pytest.mark.parametrize("kind", KINDS)
-async def test_another_users_booking_is_not_found(session, user_client, kind):
-    booking = await create_booking(session)
-
-    response = await user_client.get(f"/bookings/{booking.id}/documents/{kind}")
-
-    assert (response.status_code, response.json()["code"]) == (404, "booking_not_found")
-
-
-async def test_concurrent_requests_get_complete_documents(session, user, user_client):
-    path = f"/bookings/{(await create_booking(session, user=user)).id}/documents/resolution"
-
-    responses = await asyncio.gather(*(user_client.get(path) for _ in range(10)))
-
-    assert all("Anna Becker" in read_pdf_text(response.content) for response in responses)
