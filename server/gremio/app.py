@@ -34,8 +34,12 @@ def create_app(
         await sockets.shutdown()
         await engine.dispose()
 
-    # The documentation pages load scripts from a CDN; the committed openapi.json replaces them.
-    app = FastAPI(lifespan=manage_resources, openapi_url=None)
+    app = FastAPI(
+        lifespan=manage_resources,
+        # The documentation pages load scripts from a CDN; the committed openapi.json replaces them.
+        openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
     app.state.settings = settings
     app.state.engine = engine
     app.state.writer_slots = create_writer_slots(settings)

@@ -1,7 +1,9 @@
 """Configuration, read from environment variables of the same name in upper case."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Literal
+from urllib.parse import urlsplit
 
 from fastapi import Depends, Request
 from pydantic import AfterValidator, Field, SecretStr
@@ -11,6 +13,17 @@ Secret = Annotated[SecretStr, Field(min_length=32)]
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
 
 
+def _check_database_url(url: str) -> str:
+    # The message of urlsplit would quote part of the password.
+    with suppress(ValueError):
+        parts = urlsplit(url)
+        if parts.scheme in ("postgresql", "postgres") and parts.port != 0:
+            return url
+    raise ValueError(
+        "expected postgresql://user:password@host:port/name, with the password percent-encoded"
+    )
+
+
 class DatabaseSettings(BaseSettings):
     """The subset that migrations and database-only commands need."""
 
@@ -18,7 +31,7 @@ class DatabaseSettings(BaseSettings):
         env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
     )
 
-    database_url: str = Field(repr=False)
+    database_url: Annotated[str, AfterValidator(_check_database_url)] = Field(repr=False)
     database_pool_size: int = Field(default=10, ge=2)
 
 

@@ -24,6 +24,16 @@ def test_short_secret_is_refused_without_being_printed():
     assert "too-short-secret" not in str(error.value)
 
 
+@pytest.mark.parametrize(
+    "url", ["postgresql://gremio:hunter2/x@localhost/gremio", "mysql://gremio:hunter2@localhost/x"]
+)
+def test_malformed_database_url_is_named_without_its_password(url):
+    with pytest.raises(ValidationError, match="database_url") as error:
+        build_settings(**LOCATIONS | {"database_url": url})
+
+    assert "hunter2" not in str(error.value)
+
+
 def test_printed_settings_hide_the_database_password():
     assert "hunter2" not in repr(build_settings(**LOCATIONS))
 
