@@ -90,3 +90,18 @@ test('a card shows a seat that is taken elsewhere without a reload', async ({
 
   await expect(page.getByText('Only 1 place left')).toBeVisible();
 });
+
+test('the search field keeps its focus while the results disappear and return', async ({
+  page,
+  app,
+}) => {
+  await app.launch();
+  const field = page.getByRole('searchbox');
+
+  await field.pressSequentially('dismissalx');
+  await expect(page.getByText('No seminars match')).toBeVisible();
+  await page.keyboard.press('Backspace');
+
+  await expect(page.getByText(/^Dismissals and/).first()).toBeVisible();
+  await expect(field).toBeFocused();
+});
