@@ -34,6 +34,11 @@ def begin_command_session() -> AbstractAsyncContextManager[AsyncSession]:
     return begin_session(create_command_engine())
 
 
+def open_read_session() -> AsyncSession:
+    """Has no transaction, so the role's idle timeout cannot end the loading of a long list."""
+    return AsyncSession(create_command_engine().execution_options(isolation_level="AUTOCOMMIT"))
+
+
 def wrap_command(
     command: Callable[Parameters, Coroutine[None, None, None]],
 ) -> Callable[Parameters, None]:

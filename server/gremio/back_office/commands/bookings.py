@@ -9,6 +9,7 @@ from gremio.back_office.runtime import (
     CodeArgument,
     OverwriteOption,
     begin_command_session,
+    open_read_session,
     wrap_command,
     write_output_file,
 )
@@ -31,7 +32,7 @@ async def list_bookings(
     code: Annotated[str | None, typer.Option("--seminar", help="A seminar's code.")] = None,
 ) -> None:
     """List bookings by seminar date, the oldest booking first."""
-    async with begin_command_session() as session:
+    async with open_read_session() as session:
         seminar_id = (await get_seminar(session=session, code=code)).id if code else None
         entries = await bookings.list_bookings(
             session=session, statuses=statuses or ACTIVE_STATUSES, seminar_id=seminar_id
@@ -79,7 +80,7 @@ async def export_bookings(
     overwrite: OverwriteOption = False,
 ) -> None:
     """Write a seminar's bookings, with hotel needs and preferences, as XLSX."""
-    async with begin_command_session() as session:
+    async with open_read_session() as session:
         seminar = await get_seminar(session=session, code=code)
         entries = await bookings.list_bookings(
             session=session,

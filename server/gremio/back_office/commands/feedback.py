@@ -6,7 +6,7 @@ import typer
 from gremio.back_office import exports
 from gremio.back_office.runtime import (
     OverwriteOption,
-    begin_command_session,
+    open_read_session,
     wrap_command,
     write_output_file,
 )
@@ -21,6 +21,6 @@ async def export_feedback(
     overwrite: OverwriteOption = False,
 ) -> None:
     """Write all feedback as XLSX, newest first."""
-    async with begin_command_session() as session:
+    async with open_read_session() as session:
         entries = await exports.list_feedback(session=session)
     write_output_file(output_path, exports.build_feedback_list(entries), overwrite=overwrite)

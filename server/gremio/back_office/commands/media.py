@@ -4,7 +4,12 @@ from typing import Annotated
 import typer
 
 from gremio.back_office.errors import CommandError
-from gremio.back_office.runtime import CodeArgument, begin_command_session, wrap_command
+from gremio.back_office.runtime import (
+    CodeArgument,
+    begin_command_session,
+    open_read_session,
+    wrap_command,
+)
 from gremio.back_office.seminars import get_seminar
 from gremio.back_office.terminal import print_diagnostic, print_line
 from gremio.errors import DomainError
@@ -30,7 +35,7 @@ async def publish_media(
 ) -> None:
     """Publish files to those who completed the seminar. A file is never published twice."""
     media_directory = MediaSettings().media_directory
-    async with begin_command_session() as session:
+    async with open_read_session() as session:
         seminar = await get_seminar(session=session, code=code)
     failure_count = 0
     for path in files:

@@ -11,6 +11,7 @@ from gremio.back_office.runtime import (
     CodeArgument,
     begin_command_session,
     create_command_engine,
+    open_read_session,
     wrap_command,
 )
 from gremio.back_office.terminal import format_local_time, print_diagnostic, print_line
@@ -48,7 +49,7 @@ async def cancel_seminar(
     yes: Annotated[bool, typer.Option("--yes", "-y", help="Do not ask.")] = False,
 ) -> None:
     """Cancel a seminar and its bookings, and tell everyone affected. Cannot be undone."""
-    async with begin_command_session() as session:
+    async with open_read_session() as session:
         seminar = await seminars.get_seminar(session=session, code=code)
         booking_count = await seminars.count_active_bookings(session=session, seminar=seminar)
     if seminar.state is SeminarState.CANCELLED:
@@ -74,7 +75,7 @@ async def generate_qr_codes(
 ) -> None:
     """Write each seminar's print-ready info field as CODE.png."""
     base_url = LinkSettings().public_base_url
-    async with begin_command_session() as session:
+    async with open_read_session() as session:
         stored_codes = [
             (await seminars.get_seminar(session=session, code=code)).code for code in codes or []
         ] or await seminars.list_upcoming_codes(session=session)
