@@ -70,13 +70,9 @@ def wrap_command(
 
 def _describe_database_error(error: Exception) -> str:
     cause = error.driver_exception if isinstance(error, DBAPIError) else error
-    match cause:
-        case asyncpg.ClientConfigurationError():
-            return f"DATABASE_URL is not a URL that PostgreSQL accepts: {cause}"
-        case asyncpg.UndefinedTableError():
-            return f"The database is not migrated ({cause}). Run `alembic upgrade head`."
-        case _:
-            return f"PostgreSQL reports: {cause}"
+    if isinstance(cause, asyncpg.UndefinedTableError):
+        return f"The database is not migrated ({cause}). Run `alembic upgrade head`."
+    return f"PostgreSQL reports: {cause}"
 
 
 def write_output_file(path: Path, content: bytes, *, overwrite: bool) -> None:
