@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../themes/metrics';
 import type { Tone } from '../../themes/tones';
 import type { IconGlyph } from '../text/Icon';
-import { Text } from '../text/Text';
+import { RowTexts } from '../text/RowTexts';
 import { IconBadge } from './IconBadge';
 
 interface FactRowProps {
@@ -17,19 +17,11 @@ export function FactRow({ icon, label, description, tone }: FactRowProps) {
   return (
     <View accessible style={styles.row}>
       <IconBadge icon={icon} tone={tone} />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{label}</Text>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowTexts label={label} description={description} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../themes/colors';
 import { sizes, spacing } from '../../themes/metrics';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
-import { Text } from '../text/Text';
+import { RowTexts } from '../text/RowTexts';
 
 interface RowProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -26,16 +26,12 @@ export function Row({
   return (
     <Touchable {...touchableProps} style={styles.row}>
       {leading}
-      <View style={styles.texts}>
-        <Text color={touchableProps.disabled ? 'textSecondary' : labelColor}>
-          {label}
-        </Text>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      <RowTexts
+        variant="body"
+        color={touchableProps.disabled ? 'textSecondary' : labelColor}
+        label={label}
+        description={description}
+      />
       {trailing}
     </Touchable>
   );
@@ -50,5 +46,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
 });

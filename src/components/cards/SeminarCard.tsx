@@ -15,7 +15,7 @@ import { spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme';
 import { type Tone, toneAccents } from '../../themes/tones';
 import { toBerlinTime } from '../../utils/berlin-time';
-import { Touchable, type TouchableProps } from '../buttons/Touchable';
+import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { AvailabilityChip } from './AvailabilityChip';
@@ -23,10 +23,7 @@ import { Card } from './Card';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 
-interface SeminarCardProps extends Pick<
-  TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction'
-> {
+interface SeminarCardProps {
   seminar: SeminarSummary;
   onPress: () => void;
   /** The colour of the edge. Defaults to the seminar's availability. */
@@ -46,12 +43,12 @@ function keepDayWithMonth(text: string): string {
 
 export function SeminarCard({
   seminar,
+  onPress,
   tone = availabilityTones[getAvailability(seminar)],
   chips,
   accessory,
   footer,
   isGreyedOut = false,
-  ...touchableProps
 }: SeminarCardProps) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -61,7 +58,7 @@ export function SeminarCard({
 
   return (
     <Card style={isGreyedOut && styles.greyedOut}>
-      <Touchable {...touchableProps} style={styles.content}>
+      <Touchable onPress={onPress} style={styles.content}>
         <View
           style={[
             styles.edge,

@@ -65,16 +65,16 @@ export function InputBox({
   );
 }
 
-const borderWidth = 2;
+const BORDER_WIDTH = 2;
 
 const useStyles = createThemedStyles(colors => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: spacing.lg - borderWidth,
+    paddingStart: spacing.lg - BORDER_WIDTH,
     columnGap: spacing.md,
     borderRadius: radii.card,
-    borderWidth,
+    borderWidth: BORDER_WIDTH,
     borderColor: 'transparent',
     backgroundColor: colors.surfaceMuted,
   },
@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(colors => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.control - 2 * borderWidth,
+    minHeight: sizes.control - 2 * BORDER_WIDTH,
     paddingVertical: spacing.md,
     paddingStart: 0,
     paddingEnd: spacing.sm,

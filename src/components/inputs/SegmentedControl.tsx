@@ -5,6 +5,8 @@ import { createThemedStyles } from '../../themes/theme';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
 
+const SEGMENT_PADDING = 3;
+
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string }[];
@@ -61,12 +63,13 @@ const useStyles = createThemedStyles(colors => ({
   },
   segment: {
     flexGrow: 1,
-    minHeight: sizes.touchTarget,
-    padding: 3,
+    justifyContent: 'center',
+    padding: SEGMENT_PADDING,
     borderRadius: radii.pill,
   },
+  // Not `flexGrow`: Yoga would stretch a pill with large text to the screen's height.
   pill: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * SEGMENT_PADDING,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,

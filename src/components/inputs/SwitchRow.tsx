@@ -9,10 +9,10 @@ import { createThemedStyles } from '../../themes/theme';
 import { Row } from '../cards/Row';
 import { Icon, type IconGlyph } from '../text/Icon';
 
-const trackWidth = 48;
-const trackPadding = 3;
-const thumbDiameter = 22;
-const thumbTravel = trackWidth - thumbDiameter - 2 * trackPadding;
+const TRACK_WIDTH = 48;
+const TRACK_PADDING = 3;
+const THUMB_DIAMETER = 22;
+const THUMB_TRAVEL = TRACK_WIDTH - THUMB_DIAMETER - 2 * TRACK_PADDING;
 
 export interface SwitchRowProps {
   label: string;
@@ -34,7 +34,7 @@ export function SwitchRow({
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? thumbTravel : 0, { duration: 150 }) },
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) },
     ],
   }));
 
@@ -63,16 +63,16 @@ export function SwitchRow({
 
 const useStyles = createThemedStyles(colors => ({
   track: {
-    width: trackWidth,
-    padding: trackPadding,
+    width: TRACK_WIDTH,
+    padding: TRACK_PADDING,
     borderRadius: radii.pill,
     backgroundColor: colors.controlBorder,
   },
   trackOn: { backgroundColor: colors.primary },
   disabled: { opacity: 0.4 },
   thumb: {
-    width: thumbDiameter,
-    height: thumbDiameter,
+    width: THUMB_DIAMETER,
+    height: THUMB_DIAMETER,
     borderRadius: radii.pill,
     backgroundColor: colors.switchThumb,
   },

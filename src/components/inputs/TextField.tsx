@@ -1,11 +1,17 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  type BlurEvent,
+  type FocusEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import { spacing } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
+import { FocusedFieldContext } from '../layout/FieldScrollView';
 import { Text } from '../text/Text';
 import { FieldMessage } from './FieldMessage';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -27,14 +33,33 @@ export function TextField({
   hint,
   characterLimit,
   secureTextEntry = false,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const focusedFieldRef = use(FocusedFieldContext);
   const characterCount = Array.from(inputProps.value ?? '').length;
 
+  function handleFocus(event: FocusEvent) {
+    if (focusedFieldRef) {
+      focusedFieldRef.current = fieldRef.current;
+    }
+    onFocus?.(event);
+  }
+
+  function handleBlur(event: BlurEvent) {
+    // The next field's focus event can arrive first.
+    if (focusedFieldRef?.current === fieldRef.current) {
+      focusedFieldRef.current = null;
+    }
+    onBlur?.(event);
+  }
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <Text variant="captionStrong" aria-hidden>
         {label}
       </Text>
@@ -44,6 +69,8 @@ export function TextField({
         {...inputProps}
         secureTextEntry={secureTextEntry && !isRevealed}
         hasError={Boolean(error)}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         trailing={
           secureTextEntry && (
             <IconButton

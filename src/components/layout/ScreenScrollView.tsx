@@ -1,23 +1,18 @@
-import type { Ref } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { screenMargin, spacing } from '../../themes/metrics';
-
-interface ScreenScrollViewProps extends ScrollViewProps {
-  ref?: Ref<ScrollView>;
-}
+import { FieldScrollView, type FieldScrollViewProps } from './FieldScrollView';
 
 /** A screen's scrolling content, with the screen margin and a gap between the children. */
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollViewProps
-}: ScreenScrollViewProps) {
+}: FieldScrollViewProps) {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       {...scrollViewProps}
       contentContainerStyle={[
         styles.content,

@@ -1,20 +1,22 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { radii, sizes, spacing } from '../../themes/metrics';
+import { radii, screenMargin, sizes, spacing } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { type Tone, toneColors } from '../../themes/tones';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Icon, type IconGlyph } from '../text/Icon';
 import { Text } from '../text/Text';
 
-interface BannerProps {
+export interface BannerProps {
   tone: Tone;
   icon: IconGlyph;
   message: string;
   /** A short addition at the end, such as the time of cached data. */
   detail?: string;
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'isLoading' | 'isDisabled'>;
+  /** Adds the screen margin, for a banner outside padded content. */
+  isInset?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ export function Banner({
   message,
   detail,
   action,
+  isInset = false,
   style,
 }: BannerProps) {
   const { colors } = useTheme();
@@ -35,7 +38,12 @@ export function Banner({
   return (
     <View
       role={isFailure ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.banner,
+        isInset && styles.inset,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <View style={styles.content}>
         <Icon glyph={icon} color={foreground} size={18} />
@@ -65,6 +73,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     borderRadius: radii.card,
   },
+  inset: { marginHorizontal: screenMargin, marginBottom: spacing.md },
   content: {
     flexGrow: 1,
     flexShrink: 1,
@@ -75,8 +84,9 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     marginBottom: -spacing.md,
   },
-  message: { flexGrow: 1, flexShrink: 1 },
-  detail: { flexShrink: 1, textAlign: 'right' },
+  // Not `flexGrow`: Yoga would give `content` the whole line, and always wrap the action.
+  message: { flexShrink: 1 },
+  detail: { flexShrink: 1, marginStart: 'auto', textAlign: 'right' },
   action: {
     marginStart: 'auto',
     marginEnd: spacing.xs,

@@ -1,28 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatTimeOrDate } from '../../utils/date-format';
-import { Banner } from './Banner';
+import { Banner, type BannerProps } from './Banner';
 
-interface OfflineBannerProps {
+interface OfflineBannerProps extends Pick<BannerProps, 'isInset' | 'style'> {
   /** When the displayed data was fetched: its query's `fulfilledTimeStamp`. */
   updatedAt?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing while online. */
-export function OfflineBanner({ updatedAt, style }: OfflineBannerProps) {
+export function OfflineBanner({
+  updatedAt,
+  ...bannerProps
+}: OfflineBannerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const isOffline = useIsOffline();
-  useAnnouncement(isOffline ? t('errors.offline') : undefined);
+  // Screens that are out of view stay mounted, each with its own banner.
+  const isFocused = useIsFocused();
+  useAnnouncement(isOffline && isFocused ? t('errors.offline') : undefined);
 
   return isOffline ? (
     <Banner
+      {...bannerProps}
       tone="warning"
       icon={WifiOff}
       message={t('errors.offline')}
@@ -33,7 +38,6 @@ export function OfflineBanner({ updatedAt, style }: OfflineBannerProps) {
             })
           : undefined
       }
-      style={style}
     />
   ) : null;
 }

@@ -1,39 +1,35 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { isOfflineError } from '../../services/api/api-error';
-import { Banner } from './Banner';
+import { Banner, type BannerProps } from './Banner';
+import type { QueryStatus } from './QueryPlaceholder';
 
-interface RefreshFailureBannerProps {
-  error: unknown;
-  message: string;
-  isRetrying: boolean;
-  onRetry: () => void;
-  style?: StyleProp<ViewStyle>;
+interface RefreshFailureBannerProps extends Pick<
+  BannerProps,
+  'message' | 'isInset' | 'style'
+> {
+  query: QueryStatus;
 }
 
 /** Says that the server refused to update the displayed data. `OfflineBanner` covers a missing connection. */
 export function RefreshFailureBanner({
-  error,
-  message,
-  isRetrying,
-  onRetry,
-  style,
+  query: { error, isFetching, refetch },
+  ...bannerProps
 }: RefreshFailureBannerProps) {
   const { t } = useTranslation();
 
   return error && !isOfflineError(error) ? (
     <Banner
+      {...bannerProps}
       tone="warning"
       icon={CloudAlert}
-      message={message}
+
       action={{
         label: t('common.retry'),
-        onPress: onRetry,
-        isLoading: isRetrying,
+        onPress: refetch,
+        isLoading: isFetching,
       }}
-      style={style}
     />
   ) : null;
 }

@@ -5,7 +5,7 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -21,10 +21,10 @@ interface ToastOptions {
 
 type ShowToast = (toast: ToastOptions) => void;
 
-const durationMs = 4000;
-const durationWithActionMs = 8000;
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
 // Clears both the tab bar and an action bar.
-const bottomOffset = 88;
+const BOTTOM_OFFSET = 88;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -44,9 +44,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     if (!toast) {
       return;
     }
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     const timer = setTimeout(
       () => setToast(null),
-      toast.action ? durationWithActionMs : durationMs,
+      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [toast]);
@@ -73,7 +75,7 @@ function Toast({
       role="status"
       style={[
         styles.toast,
-        { bottom: bottom + bottomOffset },
+        { bottom: bottom + BOTTOM_OFFSET },
         !action && styles.passive,
       ]}
     >

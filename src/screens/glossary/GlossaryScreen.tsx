@@ -12,7 +12,7 @@ import { AlphabeticalList } from './AlphabeticalList';
 import { SearchResults } from './SearchResults';
 import { useGlossary } from './useGlossary';
 
-const maxQueryLength = 100;
+const MAX_QUERY_LENGTH = 100;
 
 export function GlossaryScreen() {
   const { t } = useTranslation();
@@ -25,13 +25,13 @@ export function GlossaryScreen() {
   return (
     <Screen>
       <StackHeader title={t('glossary.title')} />
-      <OfflineBanner updatedAt={updatedAt} style={styles.banner} />
+      <OfflineBanner updatedAt={updatedAt} isInset />
       <SearchField
         placeholder={t('glossary.search')}
         aria-label={t('glossary.searchLabel')}
         value={query}
         onChangeText={setQuery}
-        maxLength={maxQueryLength}
+        maxLength={MAX_QUERY_LENGTH}
         style={styles.field}
       />
       {/* A lone "§" is the start of a query, not one without results. */}
@@ -45,7 +45,6 @@ export function GlossaryScreen() {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: screenMargin, marginBottom: spacing.sm },
   field: {
     marginHorizontal: screenMargin,
     marginTop: spacing.xs,

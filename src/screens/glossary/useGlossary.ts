@@ -9,7 +9,7 @@ import {
 } from '../../services/glossary/entries';
 
 // Opening one term after another should not request the glossary each time.
-const maxAgeSeconds = 60;
+const MAX_AGE_SECONDS = 60;
 
 interface Glossary {
   entries: GlossaryEntry[];
@@ -26,7 +26,7 @@ export function useGlossary(): Glossary {
     fulfilledTimeStamp,
     refetch,
   } = useGetGlossaryQuery(undefined, {
-    refetchOnMountOrArgChange: maxAgeSeconds,
+    refetchOnMountOrArgChange: MAX_AGE_SECONDS,
   });
   const entries = useMemo(() => {
     const serverEntries = listEntries(serverRows ?? [], language);

@@ -18,7 +18,7 @@ import { radii, screenMargin, spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme';
 import { CenterControls } from './CenterControls';
 import { MapArea } from './MapArea';
-import { defaultRadiusKm, radiusOptionsKm } from './radius';
+import { DEFAULT_RADIUS_KM, radiusOptionsKm } from './radius';
 import { useNearbyVenues } from './useNearbyVenues';
 import { useSearchCenter } from './useSearchCenter';
 import { VenueResults } from './VenueResults';
@@ -30,7 +30,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>) {
   const isOffline = useIsOffline();
   const isMapAvailable = useServices().VenueMap !== null;
   const center = useSearchCenter();
-  const [radiusKm, setRadiusKm] = useState(defaultRadiusKm);
+  const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const circle = useMemo(
     () => center.coordinates && { center: center.coordinates, radiusKm },
     [center.coordinates, radiusKm],

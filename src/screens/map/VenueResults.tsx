@@ -2,9 +2,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import type { MapCircle } from '../../platform/map';
-import { getErrorText } from '../../services/api/error-text';
 import { EmptyRadius } from './EmptyRadius';
 import type { NearbyVenues } from './useNearbyVenues';
 import { VenueList, VenueListSkeleton } from './VenueList';
@@ -19,7 +18,7 @@ interface VenueResultsProps {
 
 /** The venue list, or the state that takes its place. */
 export function VenueResults({
-  nearby: { allVenues, venues, error, isFetching, refetch },
+  nearby: { allVenues, venues, ...query },
   circle,
   onVenuePress,
   ...emptyRadiusActions
@@ -27,15 +26,12 @@ export function VenueResults({
   const { t } = useTranslation();
 
   if (!allVenues) {
-    return error ? (
-      <ErrorState
+    return (
+      <QueryPlaceholder
         isCompact
-        message={getErrorText(error, t)}
-        onRetry={refetch}
-        isRetrying={isFetching}
+        query={query}
+        skeleton={<VenueListSkeleton />}
       />
-    ) : (
-      <VenueListSkeleton />
     );
   }
   if (allVenues.length === 0) {
@@ -47,8 +43,8 @@ export function VenueResults({
         message={t('map.noVenues.message')}
         action={{
           label: t('common.retry'),
-          onPress: refetch,
-          isLoading: isFetching,
+          onPress: query.refetch,
+          isLoading: query.isFetching,
         }}
       />
     );

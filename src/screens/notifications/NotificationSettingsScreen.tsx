@@ -4,38 +4,28 @@ import { RowGroup } from '../../components/cards/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { RowsSkeleton } from '../../components/states/RowsSkeleton';
 import { Text } from '../../components/text/Text';
 import { useProfile } from '../../hooks/useAccountQueries';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import { NOTIFICATION_CHANNELS } from '../../platform/notifications';
-import { getErrorText } from '../../services/api/error-text';
 import { ChannelSwitch } from './ChannelSwitch';
 import { PermissionBanner } from './PermissionBanner';
-import { SignedOutState } from './SignedOutState';
+import { SignInPrompt } from './SignInPrompt';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
-  const { profile, error, isFetching, fulfilledTimeStamp, refetch } =
-    useProfile();
+  const { profile, ...query } = useProfile();
 
   function renderContent() {
     if (!isSignedIn) {
-      return <SignedOutState />;
+      return <SignInPrompt />;
     }
     if (!profile) {
-      return error ? (
-        <ErrorState
-          message={getErrorText(error, t)}
-          onRetry={refetch}
-          isRetrying={isFetching}
-        />
-      ) : (
-        <RowsSkeleton />
-      );
+      return <QueryPlaceholder query={query} skeleton={<RowsSkeleton />} />;
     }
     return (
       <>
@@ -56,7 +46,7 @@ export function NotificationSettingsScreen() {
     <Screen>
       <StackHeader title={t('notifications.settings.title')} />
       <ScreenScrollView>
-        <OfflineBanner updatedAt={fulfilledTimeStamp} />
+        <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
         {renderContent()}
       </ScreenScrollView>
     </Screen>

@@ -3,7 +3,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/buttons/IconButton';
@@ -13,8 +12,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { RowsSkeleton } from '../../components/states/RowsSkeleton';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -23,10 +22,8 @@ import {
   noticesRead,
   selectReadUntil,
 } from '../../redux/slices/notifications-slice';
-import { getErrorText } from '../../services/api/error-text';
-import { screenMargin, spacing } from '../../themes/metrics';
 import { NoticeRow } from './NoticeRow';
-import { SignedOutState } from './SignedOutState';
+import { SignInPrompt } from './SignInPrompt';
 import { isUnread, useNotices } from './useNotices';
 
 export function NotificationsScreen({
@@ -36,8 +33,7 @@ export function NotificationsScreen({
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
   const isSignedIn = useIsSignedIn();
-  const { notices, error, isFetching, fulfilledTimeStamp, refetch } =
-    useNotices();
+  const { notices, ...query } = useNotices();
   // Rows stay marked as new for as long as the screen is open.
   const [readUntilAtOpening] = useState(useAppSelector(selectReadUntil));
   const newestCreatedAt = notices?.[0]?.createdAt;
@@ -54,7 +50,7 @@ export function NotificationsScreen({
 
   function renderPlaceholder() {
     if (!isSignedIn) {
-      return <SignedOutState />;
+      return <SignInPrompt />;
     }
     if (notices) {
       return (
@@ -69,15 +65,7 @@ export function NotificationsScreen({
         />
       );
     }
-    return error ? (
-      <ErrorState
-        message={getErrorText(error, t)}
-        onRetry={refetch}
-        isRetrying={isFetching}
-      />
-    ) : (
-      <RowsSkeleton />
-    );
+    return <QueryPlaceholder query={query} skeleton={<RowsSkeleton />} />;
   }
 
   return (
@@ -94,7 +82,7 @@ export function NotificationsScreen({
           )
         }
       />
-      <OfflineBanner updatedAt={fulfilledTimeStamp} style={styles.banner} />
+      <OfflineBanner updatedAt={query.fulfilledTimeStamp} isInset />
       {notices?.length ? (
         <FlashList
           data={notices}
@@ -107,7 +95,7 @@ export function NotificationsScreen({
           )}
           ItemSeparatorComponent={Divider}
           maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={<PullToRefresh onRefresh={refetch} />}
+          refreshControl={<PullToRefresh onRefresh={query.refetch} />}
           contentContainerStyle={{ paddingBottom: bottom }}
         />
       ) : (
@@ -116,7 +104,3 @@ export function NotificationsScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: screenMargin, marginBottom: spacing.sm },
-});

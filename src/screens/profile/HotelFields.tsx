@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/cards/Card';
 import { FormRadioGroup } from '../../components/forms/FormRadioGroup';
 import { FormSwitchRow } from '../../components/forms/FormSwitchRow';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { FormTextArea } from '../../components/forms/FormTextArea';
 import fieldRules from '../../services/api/generated/field-rules.json';
 import type { Schemas } from '../../services/api/types';
 
@@ -30,13 +30,11 @@ export function HotelFields() {
           label={t('profile.hotel.smoking')}
         />
       </Card>
-      <FormTextField
+      <FormTextArea
         name="hotelNotes"
         label={t('profile.hotel.notes')}
         placeholder={t('profile.hotel.notesPlaceholder')}
-        multiline
         characterLimit={fieldRules.ProfileUpdate.hotelNotes.maxLength}
-        showsErrorWhileTyping
       />
     </>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ApiForm } from '../../components/forms/ApiForm';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { FormTextArea } from '../../components/forms/FormTextArea';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { PullToRefresh } from '../../components/layout/PullToRefresh';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -66,13 +66,11 @@ export function ProfileForm({ profile }: { profile: Profile }) {
         </Section>
         <Section title={t('profile.workplace')}>
           <WorkplaceFields />
-          <FormTextField
+          <FormTextArea
             name="profileBio"
             label={t('profile.bio')}
             placeholder={t('profile.bioPlaceholder')}
-            multiline
             characterLimit={fieldRules.ProfileUpdate.profileBio.maxLength}
-            showsErrorWhileTyping
           />
         </Section>
         <Section title={t('profile.hotel.title')}>

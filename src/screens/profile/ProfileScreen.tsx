@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { ErrorState } from '../../components/states/ErrorState';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useProfile } from '../../hooks/useAccountQueries';
-import { getErrorText } from '../../services/api/error-text';
 import { radii, sizes } from '../../themes/metrics';
 import { ProfileForm } from './ProfileForm';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const { profile, error, isFetching, refetch } = useProfile();
+  const { profile, ...query } = useProfile();
 
   return (
     <Screen>
@@ -21,15 +20,7 @@ export function ProfileScreen() {
         <ProfileForm profile={profile} />
       ) : (
         <ScreenScrollView>
-          {error ? (
-            <ErrorState
-              message={getErrorText(error, t)}
-              onRetry={refetch}
-              isRetrying={isFetching}
-            />
-          ) : (
-            <ProfileSkeleton />
-          )}
+          <QueryPlaceholder query={query} skeleton={<ProfileSkeleton />} />
         </ScreenScrollView>
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -20,15 +20,6 @@ export function ScannerScreen() {
   const [hasCamera, setHasCamera] = useState(true);
   const isDenied = permission === 'denied';
   const showsCamera = hasCamera && !isDenied;
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  // On a small phone, the keyboard would cover the form below the explanation.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollViewRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <Screen>
@@ -40,7 +31,6 @@ export function ScannerScreen() {
         />
       )}
       <ScreenScrollView
-        ref={scrollViewRef}
         style={showsCamera && styles.panel}
         contentContainerStyle={showsCamera && styles.panelContent}
       >

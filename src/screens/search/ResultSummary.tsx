@@ -76,10 +76,9 @@ export function ResultSummary({ filters, results }: ResultSummaryProps) {
       )}
       {results.status === 'ready' && !results.hasNextPageFailed && (
         <RefreshFailureBanner
-          error={results.error}
+          query={results}
           message={t('search.refreshFailed')}
-          isRetrying={results.isFetching}
-          onRetry={results.refetch}
+
           style={styles.banner}
         />
       )}

@@ -8,7 +8,7 @@ import { Button } from '../../components/buttons/Button';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Card } from '../../components/cards/Card';
 import { Icon } from '../../components/text/Icon';
-import { Text } from '../../components/text/Text';
+import { RowTexts } from '../../components/text/RowTexts';
 import { useProfile } from '../../hooks/useAccountQueries';
 import { radii, sizes, spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme';
@@ -85,12 +85,7 @@ function AccountHeading({
       <View style={styles.avatar}>
         <Icon glyph={User} color="onPrimary" size={24} />
       </View>
-      <View style={styles.texts}>
-        <Text variant="cardTitle">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      </View>
+      <RowTexts variant="cardTitle" label={title} description={description} />
     </>
   );
 }
@@ -106,7 +101,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.primary,
   },
-  texts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiForm } from '../../components/forms/ApiForm';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FormIntro } from '../../components/forms/FormIntro';
-import { FormTextField } from '../../components/forms/FormTextField';
+import { FormTextArea } from '../../components/forms/FormTextArea';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -47,12 +47,10 @@ export function FeedbackScreen() {
             message={t('settings.feedback.message')}
           />
           <RatingField />
-          <FormTextField
+          <FormTextArea
             name="text"
             label={t('settings.feedback.text')}
-            multiline
             characterLimit={rules.text.maxLength}
-            showsErrorWhileTyping
           />
         </ScreenScrollView>
         <SubmitBar

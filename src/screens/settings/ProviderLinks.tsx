@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuRow } from '../../components/cards/MenuRow';
 import { RowGroup } from '../../components/cards/RowGroup';
-import { ErrorState } from '../../components/states/ErrorState';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useGetProviderQuery } from '../../services/api/catalogue-api';
-import { getErrorText } from '../../services/api/error-text';
 
 const iconsByPage = {
   terms: FileText,
@@ -24,17 +23,10 @@ interface ProviderLinksProps {
 export function ProviderLinks({ pages }: ProviderLinksProps) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
-  const { data: provider, error, isFetching, refetch } = useGetProviderQuery();
+  const { data: provider, ...query } = useGetProviderQuery();
 
-  if (!provider && error) {
-    return (
-      <ErrorState
-        isCompact
-        message={getErrorText(error, t)}
-        onRetry={refetch}
-        isRetrying={isFetching}
-      />
-    );
+  if (!provider && query.error) {
+    return <QueryPlaceholder isCompact query={query} />;
   }
   return (
     <RowGroup>

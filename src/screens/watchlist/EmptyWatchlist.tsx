@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SeminarListSkeleton } from '../../components/cards/SeminarListSkeleton';
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
-import { getErrorText } from '../../services/api/error-text';
 import type { Watchlist } from './useWatchlist';
 
 /** An account's list counts as empty only after the server has said so. */
@@ -17,14 +16,11 @@ export function EmptyWatchlist({ watchlist }: { watchlist: Watchlist }) {
   const isSignedIn = useIsSignedIn();
 
   if (isSignedIn && watchlist.syncedAt === null) {
-    return watchlist.error ? (
-      <ErrorState
-        message={getErrorText(watchlist.error, t)}
-        isRetrying={watchlist.isFetching}
-        onRetry={watchlist.refetch}
+    return (
+      <QueryPlaceholder
+        query={watchlist}
+        skeleton={<SeminarListSkeleton cardCount={3} />}
       />
-    ) : (
-      <SeminarListSkeleton cardCount={3} />
     );
   }
 

@@ -70,7 +70,7 @@ export function WatchedSeminarList({ watchlist }: { watchlist: Watchlist }) {
               label: t('auth.signIn'),
               onPress: () => navigation.navigate('SignIn'),
             }}
-            style={styles.hint}
+            isInset
           />
         )
       }
@@ -87,5 +87,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  hint: { marginHorizontal: screenMargin, marginBottom: spacing.lg },
 });

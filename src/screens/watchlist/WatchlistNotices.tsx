@@ -1,12 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/states/Banner';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
 import { RefreshFailureBanner } from '../../components/states/RefreshFailureBanner';
 import { MAX_WATCHLIST_SIZE } from '../../services/watchlist/watchlist-rules';
-import { screenMargin, spacing } from '../../themes/metrics';
 import type { Watchlist } from './useWatchlist';
 
 export function WatchlistNotices({ watchlist }: { watchlist: Watchlist }) {
@@ -16,16 +14,12 @@ export function WatchlistNotices({ watchlist }: { watchlist: Watchlist }) {
 
   return (
     <>
-      <OfflineBanner
-        updatedAt={watchlist.syncedAt ?? undefined}
-        style={styles.banner}
-      />
+      <OfflineBanner updatedAt={watchlist.syncedAt ?? undefined} isInset />
       <RefreshFailureBanner
-        error={watchlist.error}
+        query={watchlist}
         message={t('watchlist.syncFailed')}
-        isRetrying={watchlist.isFetching}
-        onRetry={watchlist.refetch}
-        style={styles.banner}
+
+        isInset
       />
       {excessCount >= 0 && (
         <Banner
@@ -35,13 +29,9 @@ export function WatchlistNotices({ watchlist }: { watchlist: Watchlist }) {
             excessCount > 0 ? 'watchlist.overLimit' : 'watchlist.full',
             { limit: MAX_WATCHLIST_SIZE, count: excessCount },
           )}
-          style={styles.banner}
+          isInset
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: screenMargin, marginBottom: spacing.md },
-});
