@@ -22,7 +22,7 @@ interface VenueListProps {
 }
 
 export function formatSeminarCount(venue: Venue, t: TFunction): string {
-  return t('map.seminarCount', { count: venue.upcomingSeminarCount });
+  return t('common.seminarCount', { count: venue.upcomingSeminarCount });
 }
 
 export function VenueList({ venues, radiusKm, onVenuePress }: VenueListProps) {

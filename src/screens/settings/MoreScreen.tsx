@@ -48,7 +48,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
         <RowGroup>
           <MenuRow
             icon={BookOpen}
-            label={t('settings.glossary')}
+            label={t('glossary.title')}
             onPress={() => navigation.navigate('Glossary')}
           />
           <NotificationsMenuRow />

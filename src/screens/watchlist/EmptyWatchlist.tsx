@@ -32,7 +32,7 @@ export function EmptyWatchlist({ watchlist }: { watchlist: Watchlist }) {
         title={t('watchlist.empty.title')}
         message={t('watchlist.empty.message')}
         action={{
-          label: t('watchlist.empty.action'),
+          label: t('seminar.findSeminar'),
           onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
         }}
       />

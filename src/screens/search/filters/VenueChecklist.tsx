@@ -51,7 +51,7 @@ export function VenueChecklist({
         <CheckboxRow
           key={venue.id}
           label={formatVenueName(venue, venues)}
-          description={t('search.locations.seminarCount', {
+          description={t('common.seminarCount', {
             count: venue.upcomingSeminarCount,
           })}
           value={selectedIds.includes(venue.id)}
