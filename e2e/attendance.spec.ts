@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { getButton, getHeading } from './support/locators';
+import { getButton } from './support/account';
+import { getHeading } from './support/bookings';
 import { expect, test } from './support/fixtures';
 
 function toCalendarTime(time: Date) {

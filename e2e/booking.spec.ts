@@ -1,6 +1,9 @@
-import { createRegistrationSteps } from './support/account';
-import { getSeminarCard, setBookingStatus } from './support/bookings';
-import { getButton, getHeading } from './support/locators';
+import { createRegistrationSteps, getButton } from './support/account';
+import {
+  getHeading,
+  getSeminarCard,
+  setBookingStatus,
+} from './support/bookings';
 import { expect, test } from './support/fixtures';
 
 test('check 6: reserving adds a reserved row to My Seminars', async ({

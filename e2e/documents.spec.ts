@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getHeading } from './support/locators';
+import { getButton } from './support/account';
+import { getHeading } from './support/bookings';
 import { expect, test } from './support/fixtures';
 
 const REASON = 'Neu gewählt, bisher ohne Schulung';

@@ -1,5 +1,5 @@
-import { publishDemoMedia } from './support/bookings';
-import { getButton, getHeading } from './support/locators';
+import { getButton } from './support/account';
+import { getHeading, publishDemoMedia } from './support/bookings';
 import { test as base, expect } from './support/fixtures';
 
 // Starts signed in, on the page of a seminar that the user has attended.

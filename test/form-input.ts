@@ -17,6 +17,6 @@ export async function pressControl(
   name: string | RegExp,
   role = 'button',
 ): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name }));
   await flushReplies();
 }

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type {
   Booking,
   Profile,
@@ -41,10 +39,4 @@ export async function renderSeminar({
   });
   await flushReplies();
   return { ...context, seminar, booking };
-}
-
-/** Presses the button once it is on screen, and lets the server reply. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushReplies();
 }

@@ -27,7 +27,14 @@ export function setBookingStatus(
   ]);
 }
 
-/** Locates the seminar's card in My Seminars. Its name ends with the status chip. */
+export function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Locates the seminar's card in My Seminars, which contains the status chip. */
 export function getSeminarCard(page: Page, seminar: { title: string }) {
-  return page.getByRole('button', { name: seminar.title });
+  // A notification's name contains the title too, but not as a text of its own.
+  return page
+    .getByRole('button')
+    .filter({ has: page.getByText(seminar.title, { exact: true }) });
 }

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -31,6 +31,7 @@ interface BottomSheetProps {
   children: ReactNode;
   /** Stays in view below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The only importer of react-native-modal, which needs replacing at React Native 0.87. */
@@ -43,6 +44,7 @@ export function BottomSheet({
   header,
   children,
   footer,
+  scrollViewRef,
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -98,6 +100,7 @@ export function BottomSheet({
           </View>
           {header && <View style={styles.header}>{header}</View>}
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

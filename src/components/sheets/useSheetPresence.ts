@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 /**
@@ -6,13 +6,20 @@ import { useState } from 'react';
  * animation, when it is safe to unmount the sheet or to present another.
  */
 export function useSheetPresence(onClosed: () => void) {
+  const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(true);
   // A modal would cover a screen that a link or an expired session opens above its own.
   const isFocused = useIsFocused();
 
   return {
     isVisible: isOpen && isFocused,
-    close: () => setIsOpen(false),
+    close() {
+      setIsOpen(false);
+      // The sheet is already hidden, so `onHidden` will not follow.
+      if (!navigation.isFocused()) {
+        onClosed();
+      }
+    },
     onHidden() {
       if (!isOpen) {
         onClosed();

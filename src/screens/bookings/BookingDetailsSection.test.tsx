@@ -6,7 +6,8 @@ import {
   buildUpdatedAt,
 } from '../../../test/builders';
 import { fail } from '../../../test/fakes/fake-server';
-import { pressButton, renderSeminar } from '../../../test/render-seminar';
+import { pressControl } from '../../../test/form-input';
+import { renderSeminar } from '../../../test/render-seminar';
 
 test('editing sends only the changed answers, and shows them', async () => {
   const route = 'PATCH /bookings/booking-1';
@@ -19,10 +20,10 @@ test('editing sends only the changed answers, and shows them', async () => {
       }),
     },
   });
-  await pressButton(/Hotel and note/);
+  await pressControl(/Hotel and note/);
   fireEvent.press(screen.getByRole('switch', { name: 'I need a hotel room' }));
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('No hotel room')).toBeOnTheScreen();
   expect(server.listRequests(route)[0].body).toEqual({ needsHotel: false });
@@ -46,7 +47,7 @@ test('after the start the answers are read-only and the booking cannot be cancel
 test('cancelling a firm booking shows the terms', async () => {
   await renderSeminar({ booking: { status: 'pendingConfirmation' } });
 
-  await pressButton('Cancel booking');
+  await pressControl('Cancel booking');
 
   expect(await screen.findByText(/Free of charge until/)).toBeOnTheScreen();
 });
@@ -58,7 +59,7 @@ test('a failed cancellation is reported in the question', async () => {
       'POST /bookings/booking-1/cancel': fail(503, 'service_unavailable'),
     },
   });
-  await pressButton('Cancel reservation');
+  await pressControl('Cancel reservation');
 
   fireEvent.press(
     screen.getAllByRole('button', { name: 'Cancel reservation' }).at(-1),

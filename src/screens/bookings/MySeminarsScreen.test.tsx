@@ -9,8 +9,8 @@ import {
   buildUpdatedAt,
 } from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
+import { pressControl } from '../../../test/form-input';
 import { flushReplies, renderApp } from '../../../test/render-app';
-import { pressButton } from '../../../test/render-seminar';
 import * as seminarCard from '../../components/cards/SeminarCard';
 
 const updatedAt = buildUpdatedAt(2);
@@ -28,7 +28,7 @@ afterEach(() => jest.restoreAllMocks());
 test('a signed-out user is led to Sign In', async () => {
   const { navigation } = await renderApp({ tab: 'MySeminars' });
 
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 
   expect(navigation.getCurrentRoute().name).toBe('SignIn');
 });
@@ -37,7 +37,7 @@ test('without bookings it links to Search', async () => {
   const { navigation } = await renderBookings([]);
   expect(screen.getByText('No seminars yet')).toBeOnTheScreen();
 
-  await pressButton('Find a seminar');
+  await pressControl('Find a seminar');
 
   expect(navigation.getCurrentRoute().name).toBe('Search');
 });
@@ -54,7 +54,7 @@ test('Retry replaces a failure with the list', async () => {
   const { server } = await renderBookings(fail(500));
   server.reply({ 'GET /bookings/mine': [buildBooking()] });
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Labour law basics')).toBeOnTheScreen();
 });
@@ -79,8 +79,8 @@ test('Book now sends one request and switches to Booked', async () => {
     [route]: reply.promise,
   });
 
-  await pressButton(/Book now/);
-  await pressButton(/Book now/);
+  await pressControl(/Book now/);
+  await pressControl(/Book now/);
   reply.resolve(buildBooking({ status: 'pendingConfirmation', updatedAt }));
 
   expect(await screen.findByText('Pending confirmation')).toBeOnTheScreen();
@@ -93,7 +93,7 @@ test('a refused Book now says why and keeps the segment', async () => {
     'POST /bookings/booking-1/confirm': fail(409, 'seminar_started'),
   });
 
-  await pressButton(/Book now/);
+  await pressControl(/Book now/);
 
   expect(await screen.findByText(/already started/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Reserved · 1' })).toBeChecked();
@@ -159,12 +159,12 @@ test('cancelling asks first, and leaves the row with its reason', async () => {
       updatedAt,
     }),
   });
-  await pressButton(/More options/);
-  await pressButton('Cancel reservation');
+  await pressControl(/More options/);
+  await pressControl('Cancel reservation');
   await screen.findByText('Cancel this reservation?');
   expect(server.listRequests(route)).toHaveLength(0);
 
-  await pressButton('Cancel reservation');
+  await pressControl('Cancel reservation');
 
   expect(
     await screen.findByText('You cancelled this booking.'),
@@ -176,7 +176,7 @@ test('a booked row adds the seminar with its address to the calendar', async () 
     buildBooking({ status: 'booked' }),
   ]);
 
-  await pressButton('Add to calendar');
+  await pressControl('Add to calendar');
 
   expect(services.calendar.addEvent.mock.lastCall[0].location).toBe(
     'Hotel am Alsterkanal, Kanalweg 12, 22297 Hamburg',
@@ -190,7 +190,7 @@ test('a running online seminar offers its link', async () => {
     buildBooking({ status: 'booked', seminar, onlineLink }),
   ]);
 
-  await pressButton('Join online');
+  await pressControl('Join online');
 
   expect(services.externalLinks.openUrl).toHaveBeenCalledWith(onlineLink);
 });

@@ -13,20 +13,20 @@ export function useStatusAnnouncements(bookings: Booking[] | undefined): void {
   const previousBookings = useRef(bookings);
 
   useEffect(() => {
-    const previousStatuses = new Map(
-      previousBookings.current?.map(booking => [
-        booking.id,
-        formatStatus(booking, t),
-      ]),
+    const previousById = new Map(
+      previousBookings.current?.map(booking => [booking.id, booking]),
     );
     previousBookings.current = bookings;
-    const messages = (bookings ?? []).flatMap(booking => {
-      const status = formatStatus(booking, t);
-      const previousStatus = previousStatuses.get(booking.id) ?? status;
-      return status === previousStatus
-        ? []
-        : [`${booking.seminar.title}: ${status}`];
-    });
+    const messages = (bookings ?? [])
+      .filter(({ id, status, waitlistPosition }) => {
+        const previous = previousById.get(id);
+        return (
+          previous &&
+          (previous.status !== status ||
+            previous.waitlistPosition !== waitlistPosition)
+        );
+      })
+      .map(booking => `${booking.seminar.title}: ${formatStatus(booking, t)}`);
     if (messages.length > 0 && navigation.isFocused()) {
       AccessibilityInfo.announceForAccessibility(messages.join('. '));
     }

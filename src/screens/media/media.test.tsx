@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTime } from '../../../test/builders';
+import { pressControl } from '../../../test/form-input';
 import { flushReplies } from '../../../test/render-app';
-import { pressButton, renderSeminar } from '../../../test/render-seminar';
+import { renderSeminar } from '../../../test/render-seminar';
 import { DownloadError } from '../../platform/files';
 
 const mediaRoute = 'GET /seminars/seminar-1/media';
@@ -31,7 +32,7 @@ function renderCompletedSeminar(status = 'completed') {
 }
 
 async function openPhoto(name) {
-  await pressButton(name);
+  await pressControl(name);
   fireEvent(screen.getByTestId('photo-area'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 600 } },
   });
@@ -60,7 +61,7 @@ describe('photo viewer', () => {
     fireEvent(screen.getByLabelText('Group photo'), 'error');
     server.reply({ [mediaRoute]: buildMediaList('new') });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByLabelText('Group photo')).toHaveProp('source', {
       uri: 'https://gremio.test/media/0?signature=new',
@@ -73,7 +74,7 @@ describe('flipchart', () => {
     const { server, services } = await renderCompletedSeminar();
     server.reply({ [mediaRoute]: buildMediaList('new') });
 
-    await pressButton(/Results/);
+    await pressControl(/Results/);
 
     expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
     expect(services.files.download.mock.lastCall[0].url).toContain(
@@ -83,21 +84,21 @@ describe('flipchart', () => {
 
   test('opens offline once it was downloaded', async () => {
     const { server, navigation } = await renderCompletedSeminar();
-    await pressButton(/Results/);
+    await pressControl(/Results/);
     act(() => navigation.goBack());
     server.setDown(true);
 
-    await pressButton(/available offline/);
+    await pressControl(/available offline/);
 
     expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
   });
 
   test('Retry replaces a stored copy that cannot be displayed', async () => {
     const { services } = await renderCompletedSeminar();
-    await pressButton(/Results/);
+    await pressControl(/Results/);
     fireEvent(await screen.findByTestId('pdf-viewer'), 'error', 'unreadable');
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
     expect(services.files.download).toHaveBeenCalledTimes(2);
@@ -107,7 +108,7 @@ describe('flipchart', () => {
     const { server } = await renderCompletedSeminar();
     server.reply({ [mediaRoute]: [] });
 
-    await pressButton(/Results/);
+    await pressControl(/Results/);
 
     expect(
       await screen.findByText('This file is no longer available.'),
@@ -119,7 +120,7 @@ describe('document', () => {
   test('downloads with the access token, under a German file name', async () => {
     const { services } = await renderCompletedSeminar();
 
-    await pressButton('Certificate');
+    await pressControl('Certificate');
 
     expect(services.files.download).toHaveBeenCalledWith(
       expect.objectContaining({
@@ -134,7 +135,7 @@ describe('document', () => {
     const { services } = await renderCompletedSeminar();
     act(() => services.connectivity.setConnected(false));
     services.files.download.mockRejectedValueOnce(new DownloadError(null));
-    await pressButton('Certificate');
+    await pressControl('Certificate');
 
     act(() => services.connectivity.setConnected(true));
 
@@ -143,10 +144,10 @@ describe('document', () => {
 
   test('can be shared after another app has shown it', async () => {
     const { services } = await renderCompletedSeminar();
-    await pressButton('Certificate');
+    await pressControl('Certificate');
     fireEvent(screen.getByTestId('pdf-viewer'), 'openedExternally');
 
-    await pressButton('Share or print');
+    await pressControl('Share or print');
 
     expect(services.sharing.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({
@@ -163,12 +164,12 @@ describe('document', () => {
     'a repeated download that fails with status %s shows %s',
     async (status, expectedText) => {
       const { services, navigation } = await renderCompletedSeminar();
-      await pressButton('Certificate');
+      await pressControl('Certificate');
       act(() => navigation.goBack());
       await flushReplies();
       services.files.download.mockRejectedValue(new DownloadError(status));
 
-      await pressButton('Certificate');
+      await pressControl('Certificate');
 
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     },

@@ -7,7 +7,8 @@ import {
   buildUpdatedAt,
 } from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
-import { pressButton, renderSeminar } from '../../../test/render-seminar';
+import { pressControl } from '../../../test/form-input';
+import { renderSeminar } from '../../../test/render-seminar';
 
 const detailRoute = 'GET /seminars/seminar-1';
 const pastDates = { startAt: buildTime(-5), endAt: buildTime(-3) };
@@ -61,7 +62,7 @@ test('Retry replaces a failure with the seminar', async () => {
   });
   server.reply({ [detailRoute]: seminar });
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Content')).toBeOnTheScreen();
 });
@@ -139,7 +140,7 @@ test('a past seminar leads on to its next date', async () => {
   });
   expect(screen.getByText('Current dates')).toBeOnTheScreen();
 
-  await pressButton(/Next date/);
+  await pressControl(/Next date/);
 
   expect(navigation.getCurrentRoute().params).toEqual({
     seminarId: 'seminar-2',
@@ -153,7 +154,7 @@ test('a long list of other dates unfolds', async () => {
   await renderSeminar({ seminar: { alternativeSeminars } });
   expect(screen.queryByText('Trier')).not.toBeOnTheScreen();
 
-  await pressButton('Show all 5 dates');
+  await pressControl('Show all 5 dates');
 
   expect(screen.getByText('Trier')).toBeOnTheScreen();
 });
@@ -171,8 +172,8 @@ test('offline, Reserve and Book are disabled with "You are offline"', async () =
 test('sharing hands the text with its link to the system', async () => {
   const { services } = await renderSeminar();
 
-  await pressButton('Share');
-  await pressButton('Send to colleagues');
+  await pressControl('Share');
+  await pressControl('Send to colleagues');
 
   await waitFor(() =>
     expect(services.sharing.shareText).toHaveBeenCalledWith({
@@ -188,8 +189,8 @@ test.each([
 ])('"%s" copies %s', async (label, expectedText) => {
   const { services } = await renderSeminar();
 
-  await pressButton('Share');
-  await pressButton(new RegExp(label));
+  await pressControl('Share');
+  await pressControl(new RegExp(label));
 
   expect(await screen.findByText(/copied/)).toBeOnTheScreen();
   expect(services.clipboard.copyText).toHaveBeenCalledWith(expectedText);

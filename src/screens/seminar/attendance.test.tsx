@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSeminarDetail } from '../../../test/builders';
 import { fail } from '../../../test/fakes/fake-server';
-import { pressButton, renderSeminar } from '../../../test/render-seminar';
+import { pressControl } from '../../../test/form-input';
+import { renderSeminar } from '../../../test/render-seminar';
 
 describe('hotel', () => {
   const { hotel } = buildSeminarDetail();
@@ -28,7 +29,7 @@ describe('hotel', () => {
     const { services } = await renderSeminar();
     services.externalLinks[method].mockResolvedValue(false);
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -88,8 +89,8 @@ describe('calendar', () => {
     const { services } = await renderSeminar();
     services.calendar.addEvent.mockResolvedValue('denied');
 
-    await pressButton('Add to calendar');
-    await pressButton('Settings');
+    await pressControl('Add to calendar');
+    await pressControl('Settings');
 
     expect(services.permissions.openSettings).toHaveBeenCalled();
   });
@@ -98,7 +99,7 @@ describe('calendar', () => {
     const { services } = await renderSeminar();
     services.calendar.addEvent.mockRejectedValue(new Error('No calendar app'));
 
-    await pressButton('Add to calendar');
+    await pressControl('Add to calendar');
 
     expect(
       screen.getByText('The calendar could not be opened.'),

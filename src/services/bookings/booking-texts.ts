@@ -49,9 +49,7 @@ export function formatStatusHint(
     case 'booked':
       return formatTimeUntilStart(booking.seminar, t);
     case 'completed':
-      return t('bookings.hints.endedOn', {
-        date: formatDate(booking.seminar.endAt, language),
-      });
+      return t('bookings.hints.certificate');
     case 'cancelled':
       return t(
         `bookings.cancellationReasons.${booking.cancellationReason ?? 'provider'}`,

@@ -6,8 +6,9 @@ import {
   buildUpdatedAt,
 } from '../../../../test/builders';
 import { fail } from '../../../../test/fakes/fake-server';
+import { pressControl } from '../../../../test/form-input';
 import { flushReplies } from '../../../../test/render-app';
-import { pressButton, renderSeminar } from '../../../../test/render-seminar';
+import { renderSeminar } from '../../../../test/render-seminar';
 
 const createRoute = 'POST /bookings';
 const replies = { [createRoute]: buildBooking() };
@@ -22,16 +23,16 @@ async function submitSignInForm() {
     'anna@example.org',
   );
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct-horse-42');
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 }
 
 test('a reservation sends the answers and opens My Seminars', async () => {
   const { server } = await renderSeminar({ replies });
-  await pressButton('Reserve');
+  await pressControl('Reserve');
   fireEvent.press(screen.getByRole('switch', { name: /night before/ }));
   typeNote('Vegetarian');
 
-  await pressButton('Confirm reservation');
+  await pressControl('Confirm reservation');
 
   expect(
     await screen.findByRole('radio', { name: 'Reserved · 1' }),
@@ -48,7 +49,7 @@ test('a reservation sends the answers and opens My Seminars', async () => {
 test('shows the price and the cancellation terms', async () => {
   await renderSeminar();
 
-  await pressButton('Book');
+  await pressControl('Book');
 
   expect(
     screen.getByText('Hamburg · €1,690 plus VAT and hotel'),
@@ -61,10 +62,10 @@ test('an online seminar neither asks for nor requests a hotel', async () => {
     seminar: { format: 'online' },
     replies,
   });
-  await pressButton('Book');
+  await pressControl('Book');
   expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 
-  await pressButton('Confirm booking');
+  await pressControl('Confirm booking');
 
   expect(server.listRequests(createRoute)[0].body).toMatchObject({
     intent: 'book',
@@ -76,14 +77,14 @@ test('warns about an overlapping booking', async () => {
   const seminar = buildSeminar({ id: 'other', title: 'Shift planning' });
   await renderSeminar({ booking: { seminar } });
 
-  await pressButton('Reserve');
+  await pressControl('Reserve');
 
   expect(screen.getByText(/overlap with “Shift planning”/)).toBeOnTheScreen();
 });
 
 test('a seminar that fills up meanwhile gets a waitlist entry, not a firm booking', async () => {
   const { server, socket } = await renderSeminar({ replies });
-  await pressButton('Book');
+  await pressControl('Book');
 
   act(() =>
     socket.send(
@@ -91,17 +92,17 @@ test('a seminar that fills up meanwhile gets a waitlist entry, not a firm bookin
       buildSeminar({ freePlaces: 0, updatedAt: buildUpdatedAt(2) }),
     ),
   );
-  await pressButton('Confirm waitlist entry');
+  await pressControl('Confirm waitlist entry');
 
   expect(server.listRequests(createRoute)[0].body.intent).toBe('reserve');
 });
 
 test('a note of 301 characters is refused at its field', async () => {
   const { server } = await renderSeminar({ replies });
-  await pressButton('Reserve');
+  await pressControl('Reserve');
   typeNote('x'.repeat(301));
 
-  await pressButton('Confirm reservation');
+  await pressControl('Confirm reservation');
 
   expect(screen.getByText('Use at most 300 characters.')).toBeOnTheScreen();
   expect(server.listRequests(createRoute)).toHaveLength(0);
@@ -111,25 +112,25 @@ test('a failure is shown, and a second attempt sends the same note', async () =>
   const { server } = await renderSeminar({
     replies: { [createRoute]: fail(503, 'service_unavailable') },
   });
-  await pressButton('Reserve');
+  await pressControl('Reserve');
   typeNote('Vegetarian');
-  await pressButton('Confirm reservation');
+  await pressControl('Confirm reservation');
   expect(await screen.findByText(/service is busy/)).toBeOnTheScreen();
 
-  await pressButton('Confirm reservation');
+  await pressControl('Confirm reservation');
 
   expect(server.listRequests(createRoute)[1].body.note).toBe('Vegetarian');
 });
 
 test('a duplicate opens the existing booking', async () => {
   const { server } = await renderSeminar();
-  await pressButton('Reserve');
+  await pressControl('Reserve');
   server.reply({
     [createRoute]: fail(409, 'duplicate_booking', { bookingId: 'booking-1' }),
     'GET /bookings/mine': [buildBooking()],
   });
 
-  await pressButton('Confirm reservation');
+  await pressControl('Confirm reservation');
 
   expect(await screen.findByText(/already signed up/)).toBeOnTheScreen();
   expect(screen.getByText('Your next steps')).toBeOnTheScreen();
@@ -137,22 +138,22 @@ test('a duplicate opens the existing booking', async () => {
 
 test('closing asks about a typed note, and Keep editing retains it', async () => {
   await renderSeminar();
-  await pressButton('Reserve');
+  await pressControl('Reserve');
   typeNote('Vegetarian');
 
-  await pressButton('Close');
-  await pressButton('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
 
   expect(screen.getByDisplayValue('Vegetarian')).toBeOnTheScreen();
 });
 
 test('Discard closes the sheet', async () => {
   await renderSeminar();
-  await pressButton('Reserve');
+  await pressControl('Reserve');
   typeNote('Vegetarian');
 
-  await pressButton('Close');
-  await pressButton('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
 
   await waitFor(() =>
     expect(screen.queryByText('Reserve a place')).not.toBeOnTheScreen(),
@@ -162,7 +163,7 @@ test('Discard closes the sheet', async () => {
 test('a signed-out user returns to the chosen sheet after signing in', async () => {
   await renderSeminar({ isSignedIn: false });
 
-  await pressButton('Book');
+  await pressControl('Book');
   await submitSignInForm();
 
   expect(await screen.findByText('Book this seminar')).toBeOnTheScreen();
@@ -171,7 +172,7 @@ test('a signed-out user returns to the chosen sheet after signing in', async () 
 test('signing in to an account that holds the seminar shows that booking', async () => {
   await renderSeminar({ isSignedIn: false, booking: {} });
 
-  await pressButton('Book');
+  await pressControl('Book');
   await submitSignInForm();
 
   expect(await screen.findByText('Your next steps')).toBeOnTheScreen();
@@ -180,7 +181,7 @@ test('signing in to an account that holds the seminar shows that booking', async
 
 test('leaving Sign In forgets the chosen sheet', async () => {
   const { navigation } = await renderSeminar({ isSignedIn: false });
-  await pressButton('Book');
+  await pressControl('Book');
   act(() => navigation.goBack());
 
   act(() => navigation.navigate('SignIn'));
@@ -198,9 +199,9 @@ test('the note survives a session that ends while the sheet is open', async () =
       'POST /auth/refresh': fail(401, 'not_authenticated'),
     },
   });
-  await pressButton('Reserve');
+  await pressControl('Reserve');
   typeNote('Vegetarian');
-  await pressButton('Confirm reservation');
+  await pressControl('Confirm reservation');
   await waitFor(() =>
     expect(
       screen.queryByText('Reserve a place', { includeHiddenElements: true }),

@@ -1,6 +1,13 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
@@ -16,6 +23,7 @@ interface FormSheetProps {
   /** Defaults to "Save". */
   submitLabel?: string;
   onClosed: () => void;
+  /** Ends with the form's only text field, which stays in view above the keyboard. */
   children: ReactNode;
 }
 
@@ -29,6 +37,7 @@ export function FormSheet({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const form = useForm();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { values, initialValues, submitting, submitError, submitSucceeded } =
     useFormState();
   const { close, ...presenceProps } = useSheetPresence(onClosed);
@@ -49,6 +58,13 @@ export function FormSheet({
     );
     return () => unregisterFunctions.forEach(unregister => unregister());
   }, [form]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   function handleCloseRequest() {
     // The outcome of a running request would otherwise go unreported.
@@ -97,6 +113,7 @@ export function FormSheet({
     <BottomSheet
       {...presenceProps}
       title={title}
+      scrollViewRef={scrollViewRef}
       onClose={handleCloseRequest}
       footer={
         <>

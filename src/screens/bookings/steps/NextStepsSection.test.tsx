@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBooking, buildUpdatedAt } from '../../../../test/builders';
 import { createDeferredReply, fail } from '../../../../test/fakes/fake-server';
+import { pressControl } from '../../../../test/form-input';
 import { flushReplies } from '../../../../test/render-app';
-import { pressButton, renderSeminar } from '../../../../test/render-seminar';
+import { renderSeminar } from '../../../../test/render-seminar';
 
 const updateRoute = 'PATCH /bookings/booking-1';
 const replies = {
@@ -76,15 +77,15 @@ test('a tick that is not stored is undone with a message', async () => {
 
 test('the meeting date and the reason are saved', async () => {
   const { server } = await renderSeminar({ booking: {}, replies });
-  await pressButton(/Details for the documents/);
-  await pressButton(/Meeting date/);
+  await pressControl(/Details for the documents/);
+  await pressControl(/Meeting date/);
   fireEvent(screen.getByTestId('date-picker'), 'change', '2026-03-02');
   fireEvent.changeText(
     screen.getByLabelText('Why the seminar is necessary'),
     'Newly elected',
   );
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(server.listRequests(updateRoute)[0].body).toEqual({
     meetingDate: '2026-03-02',
@@ -97,10 +98,10 @@ test('the meeting date can be removed', async () => {
     booking: { meetingDate: '2026-03-02' },
     replies,
   });
-  await pressButton(/Meeting on 2 Mar/);
+  await pressControl(/Meeting on 2 Mar/);
 
-  await pressButton('Remove the date');
-  await pressButton('Save');
+  await pressControl('Remove the date');
+  await pressControl('Save');
 
   expect(server.listRequests(updateRoute)[0].body).toEqual({
     meetingDate: null,
@@ -110,7 +111,7 @@ test('the meeting date can be removed', async () => {
 test('a role without a resolution is not asked for a meeting date', async () => {
   await renderSeminar({ booking: {}, profile: { role: 'disabilityRep' } });
 
-  await pressButton(/Details for the documents/);
+  await pressControl(/Details for the documents/);
 
   expect(
     screen.getByLabelText('Why the seminar is necessary'),
