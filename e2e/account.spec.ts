@@ -1,14 +1,14 @@
-import { readFile } from 'node:fs/promises';
-
 import {
   createRegistrationSteps,
-  getButton,
-  getField,
+  openMailedLink,
   openProfile,
-  waitForMailedLink,
+  submitRegistration,
+  verifyEmailAddress,
 } from './support/account';
 import { AppDriver } from './support/app-driver';
+import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { getButton, getField, getHeading } from './support/locators';
 
 test.describe('registration', () => {
   test.beforeEach(async ({ page, app }) => {
@@ -17,7 +17,7 @@ test.describe('registration', () => {
     await getButton(page, 'Create account').click();
   });
 
-  test('check 12: a three-digit postal code shows a field error and keeps Next disabled', async ({
+  test('acceptance check 12: a three-digit postal code shows a field error and keeps Next disabled', async ({
     page,
     t,
   }) => {
@@ -36,26 +36,12 @@ test.describe('registration', () => {
 
   test('a new account is signed in, and loses its banner once the address is confirmed', async ({
     page,
-    context,
     t,
   }) => {
-    const steps = createRegistrationSteps(page, t);
-    await steps.enterLogin(' Ayse.Sahin@Example.org ');
-    await steps.enterContact();
-    await steps.enterWorkplace();
-    await steps.pressNext();
-    await steps.acceptTerms();
+    await submitRegistration(page, t, ' Ayse.Sahin@Example.org ');
     await expect(getButton(page, 'Resend')).toBeVisible();
 
-    const officePage = await context.newPage();
-    await officePage.goto(
-      await waitForMailedLink(page, 'ayse.sahin@example.org', '/auth/verify'),
-    );
-    await getButton(officePage, 'Confirm address').click();
-    await expect(getButton(officePage, 'Confirm address')).toBeHidden();
-    await page.evaluate(() =>
-      document.dispatchEvent(new Event('visibilitychange')),
-    );
+    await verifyEmailAddress(page, 'ayse.sahin@example.org');
 
     await expect(getButton(page, 'Resend')).toBeHidden();
     await expect(
@@ -69,13 +55,8 @@ test.describe('registration', () => {
     createAccount,
   }) => {
     const account = await createAccount();
-    const steps = createRegistrationSteps(page, t);
-    await steps.enterLogin(account.email.toUpperCase());
-    await steps.enterContact();
-    await steps.enterWorkplace();
-    await steps.pressNext();
 
-    await steps.acceptTerms();
+    await submitRegistration(page, t, account.email.toUpperCase());
 
     await expect(page.getByText('Step 1 of 4')).toBeVisible();
     await expect(page.getByText(/already an account/)).toBeVisible();
@@ -84,7 +65,6 @@ test.describe('registration', () => {
 
 test('a forgotten password is reset by mail, and the new one signs in', async ({
   page,
-  context,
   app,
   createAccount,
 }) => {
@@ -96,14 +76,11 @@ test('a forgotten password is reset by mail, and the new one signs in', async ({
   await getField(page, 'Email address').fill(email);
   await getButton(page, 'Send link').click();
 
-  const officePage = await context.newPage();
-  await officePage.goto(
-    await waitForMailedLink(page, email, '/auth/reset/confirm'),
-  );
-  await getField(officePage, 'New password').fill('another-horse-7');
-  await getField(officePage, 'Repeat new password').fill('another-horse-7');
-  await getButton(officePage, 'Save password').click();
-  await expect(getButton(officePage, 'Save password')).toBeHidden();
+  const resetPage = await openMailedLink(page, email, '/auth/reset/confirm');
+  await getField(resetPage, 'New password').fill('another-horse-7');
+  await getField(resetPage, 'Repeat new password').fill('another-horse-7');
+  await getButton(resetPage, 'Save password').click();
+  await expect(getButton(resetPage, 'Save password')).toBeHidden();
   await getButton(page, 'Back to sign in').click();
   await app.submitSignInForm({ email, password: 'another-horse-7' });
 
@@ -169,14 +146,11 @@ test('the data export is a file with the account in it', async ({
   await app.signIn(account);
   await openProfile(page, t);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Export my data' }).click(),
-  ]);
-
-  expect(await readFile(await download.path(), 'utf8')).toContain(
-    account.email,
+  const file = await downloadFile(
+    page.getByRole('button', { name: 'Export my data' }),
   );
+
+  expect(file.text).toContain(account.email);
 });
 
 test('a deleted account is gone and signed out', async ({
@@ -195,7 +169,7 @@ test('a deleted account is gone and signed out', async ({
   await getButton(page, 'Delete account permanently').click();
 
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+  await expect(getHeading(page, 'More')).toBeVisible();
   expect(
     await sql('SELECT id FROM user_account WHERE id = $1', [account.id]),
   ).toEqual([]);

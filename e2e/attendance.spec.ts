@@ -1,14 +1,12 @@
-import { readFile } from 'node:fs/promises';
-
-import { getButton } from './support/account';
-import { getHeading } from './support/bookings';
+import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { getButton, getHeading, getSystemBanner } from './support/locators';
 
 function toCalendarTime(time: Date) {
   return time.toISOString().replace(/[-:]|\.\d+/g, '');
 }
 
-test('check 8: unlocking the profile reveals the unlocked participants only', async ({
+test('acceptance check 8: unlocking the profile reveals the unlocked participants only', async ({
   page,
   app,
   sql,
@@ -18,7 +16,11 @@ test('check 8: unlocking the profile reveals the unlocked participants only', as
 }) => {
   const seminar = await createSeminar();
   const account = await createAccount();
-  const unlockedAccount = await createAccount({ firstName: 'Ulla' });
+  const unlockedAccount = await createAccount({
+    firstName: 'Ulla',
+    role: 'disabilityRep',
+    employer: 'Nordhafen AG',
+  });
   const lockedAccount = await createAccount({ firstName: 'Lothar' });
   await sql('UPDATE user_account SET profile_unlocked = true WHERE id = $1', [
     unlockedAccount.id,
@@ -37,52 +39,53 @@ test('check 8: unlocking the profile reveals the unlocked participants only', as
 
   await expect(getHeading(page, 'Participants')).toBeVisible();
   await expect(page.getByText('Ulla Albrecht')).toBeVisible();
+  await expect(
+    page.getByText('Disability representative · Nordhafen AG'),
+  ).toBeVisible();
   await expect(page.getByText('Lothar')).toBeHidden();
 });
 
-test('check 10: the calendar gets the times, and the maps app the address', async ({
+test('acceptance check 10: the calendar gets the times, and the maps app the address', async ({
   page,
   app,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount();
-  const seminar = await createSeminar({ city: 'Munich' });
-  await createBooking({ account, seminar, status: 'booked' });
+  const { seminar } = await signInWithBooking({
+    status: 'booked',
+    seminar: { city: 'Munich' },
+  });
   const address = seminar.hotel.address.replaceAll('\n', ', ');
-  await app.signIn(account);
   await app.openSeminar(seminar.code);
 
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Add to calendar').click();
-  const event = await readFile(await (await download).path(), 'utf8');
+  const file = await downloadFile(getButton(page, 'Add to calendar'));
   await page.getByRole('link', { name: address }).click();
 
+  // iCalendar folds long lines and escapes commas.
+  const event = file.text.replace(/\r\n[ \t]|\\/g, '');
+  expect(event).toContain(`SUMMARY:${seminar.title}`);
+  expect(event).toContain(address);
   expect(event).toContain(`DTSTART:${toCalendarTime(seminar.startAt)}`);
   expect(event).toContain(`DTEND:${toCalendarTime(seminar.endAt)}`);
   expect(event).toContain(seminar.code);
-  await expect(
-    page.getByRole('status', { name: 'Maps' }).getByRole('link'),
-  ).toHaveText(address);
+  await expect(getSystemBanner(page, 'Maps').getByRole('link')).toHaveText(
+    address,
+  );
 });
 
 test('a booked online seminar opens its link', async ({
   page,
   app,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount();
-  const seminar = await createSeminar({ format: 'online' });
-  await createBooking({ account, seminar, status: 'booked' });
-  await app.signIn(account);
+  const { seminar } = await signInWithBooking({
+    status: 'booked',
+    seminar: { format: 'online' },
+  });
   await app.openSeminar(seminar.code);
 
   await getButton(page, 'Join online').click();
 
   await expect(
-    page.getByRole('status', { name: 'Browser' }).getByRole('link'),
+    getSystemBanner(page, 'Browser').getByRole('link'),
   ).toHaveAttribute('href', seminar.onlineLink);
 });

@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import demoAccounts from '../dev/demo-accounts.json';
-import { getButton, getHeading } from './support/bookings';
 import { test } from './support/empty-server';
 import { expect } from './support/fixtures';
+import { getButton, getHeading, getSeminarCard } from './support/locators';
 import { openScanner, scanImage } from './support/scanner';
 
 const SEMINAR = {
@@ -37,8 +37,7 @@ test('from an empty database: import, scan the printed code, book, and confirm b
   await expect(getHeading(page, SEMINAR.code)).toBeVisible();
   await getButton(page, 'Book').click();
   await getButton(page, 'Confirm booking').click();
-  // Anchored, because the notification of the confirmation has the title too.
-  const card = page.getByRole('button', { name: RegExp(`^${SEMINAR.title}`) });
+  const card = getSeminarCard(page, SEMINAR);
   await expect(card).toContainText('Pending confirmation');
 
   const list = await runCommand(

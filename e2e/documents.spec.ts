@@ -1,32 +1,23 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './support/account';
-import { getHeading } from './support/bookings';
+import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { getButton, getFirstPdfPage, getHeading } from './support/locators';
 
 const REASON = 'Neu gewählt, bisher ohne Schulung';
 
-function getFirstPdfPage(page: Page) {
-  return page.getByRole('img', { name: 'PDF page 1' });
-}
-
 async function shareOpenDocument(page: Page) {
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share or print').click();
-  return (await download).suggestedFilename();
+  return (await downloadFile(getButton(page, 'Share or print'))).name;
 }
 
 test('a works council member completes the resolution, shares it and books', async ({
   page,
   app,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount({ lastName: 'Şahin-Łukasiewicz' });
-  const seminar = await createSeminar();
-  await createBooking({ account, seminar });
-  await app.signIn(account);
+  const { seminar } = await signInWithBooking({
+    account: { lastName: 'Şahin-Łukasiewicz' },
+  });
   await app.openSeminar(seminar.code);
 
   await page.getByRole('button', { name: 'Details for the documents' }).click();
@@ -52,14 +43,11 @@ test('a works council member completes the resolution, shares it and books', asy
 test('a disability representative needs only the employer notice', async ({
   page,
   app,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount({ role: 'disabilityRep' });
-  const seminar = await createSeminar();
-  await createBooking({ account, seminar });
-  await app.signIn(account);
+  const { seminar } = await signInWithBooking({
+    account: { role: 'disabilityRep' },
+  });
   await app.openSeminar(seminar.code);
   await expect(getHeading(page, 'Your next steps')).toBeVisible();
   await expect(page.getByText('Committee resolution')).toBeHidden();
@@ -76,15 +64,10 @@ test('a ticked step is stored with the account', async ({
   page,
   app,
   sql,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount();
-  const seminar = await createSeminar();
-  const booking = await createBooking({ account, seminar });
+  const { seminar, booking } = await signInWithBooking();
   const step = page.getByRole('checkbox', { name: 'Committee resolution' });
-  await app.signIn(account);
   await app.openSeminar(seminar.code);
 
   await step.click();
@@ -100,14 +83,12 @@ test('a ticked step is stored with the account', async ({
 test('a completed booking opens its certificate', async ({
   page,
   app,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount();
-  const seminar = await createSeminar({ startsInDays: -10 });
-  await createBooking({ account, seminar, status: 'completed' });
-  await app.signIn(account);
+  const { seminar } = await signInWithBooking({
+    status: 'completed',
+    seminar: { startsInDays: -10 },
+  });
   await app.openTab('MySeminars');
 
   await getButton(page, 'Certificate').click();

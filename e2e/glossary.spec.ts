@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { openGlossary } from './support/glossary';
+import { getButton, getHeading, getOfflineNotice } from './support/locators';
 
 test('acceptance check 11: offline, the glossary is searchable on its first opening and Reserve is disabled', async ({
   page,
@@ -10,16 +11,14 @@ test('acceptance check 11: offline, the glossary is searchable on its first open
 }) => {
   const seminar = await createSeminar();
   await app.openSeminar(seminar.code);
-  const reserveButton = page.getByRole('button', {
-    name: 'Reserve',
-    exact: true,
-  });
+  const reserveButton = getButton(page, 'Reserve');
   await expect(reserveButton).toBeEnabled();
 
   await context.setOffline(true);
   await expect(reserveButton).toBeDisabled();
+  await expect(getOfflineNotice(page)).toBeVisible();
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await getButton(page, 'Back').click();
   const searchField = await openGlossary(page, app, t);
   await searchField.fill('co-determination');
   await page.getByRole('button', { name: /^Co-determination/ }).click();
@@ -54,7 +53,5 @@ test('the jump index scrolls to its letter', async ({ page, app, t }) => {
 
   await page.getByRole('button', { name: 'Jump to S' }).click();
 
-  await expect(
-    page.getByRole('heading', { name: 'S', exact: true }),
-  ).toBeInViewport();
+  await expect(getHeading(page, 'S')).toBeInViewport();
 });

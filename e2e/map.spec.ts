@@ -4,9 +4,7 @@ test('acceptance check 4: a postcode and a radius list the venues inside it by d
   page,
   app,
 }) => {
-  await page.addInitScript(() =>
-    localStorage.setItem('preview.permission.location', 'denied'),
-  );
+  await app.setPermission('location', 'denied');
   await app.launch();
   await app.openTab('Map');
 

@@ -1,17 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './support/account';
+import { setBookingStatus } from './support/bookings';
 import { apiUrl } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { getButton, getOfflineNotice } from './support/locators';
+import { dropNextResponse, waitForFailedRequest } from './support/network';
 
 const CACHE_KEY = 'storage.cache';
-
-function getOfflineNotice(page: Page) {
-  return page
-    .getByText('You are offline', { exact: true })
-    .filter({ visible: true })
-    .first();
-}
 
 function waitUntilStored(page: Page, text: string) {
   return page.waitForFunction(
@@ -30,17 +25,14 @@ async function stopServer(page: Page) {
 test('after a restart without the server, results, bookings and the booked seminar are readable', async ({
   page,
   app,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount();
-  const seminar = await createSeminar({
-    title: 'Reading offline',
-    contentText: 'Stored for the train.',
+  const { seminar } = await signInWithBooking({
+    seminar: {
+      title: 'Reading offline',
+      contentText: 'Stored for the train.',
+    },
   });
-  await createBooking({ account, seminar });
-  await app.signIn(account);
   await waitUntilStored(page, seminar.contentText);
 
   await stopServer(page);
@@ -95,22 +87,16 @@ test('a confirmation during airplane mode shows once the network is back', async
   context,
   app,
   sql,
-  createAccount,
-  createSeminar,
-  createBooking,
+  signInWithBooking,
 }) => {
-  const account = await createAccount();
-  const booking = await createBooking({
-    account,
-    seminar: await createSeminar(),
+  const { booking } = await signInWithBooking({
     status: 'pendingConfirmation',
   });
-  await app.signIn(account);
   await app.openTab('MySeminars');
   await expect(page.getByText('Pending confirmation')).toBeVisible();
   await context.setOffline(true);
   await expect(getOfflineNotice(page)).toBeVisible();
-  await sql("UPDATE booking SET status = 'booked' WHERE id = $1", [booking.id]);
+  await setBookingStatus(sql, booking, 'booked');
 
   await context.setOffline(false);
 
@@ -154,17 +140,8 @@ test('a lost response to a token refresh does not sign the user out', async ({
   createAccount,
 }) => {
   await app.signIn(await createAccount());
-  await page.route(
-    `${apiUrl}/auth/refresh`,
-    async route => {
-      await route.fetch();
-      await route.abort('connectionreset');
-    },
-    { times: 1 },
-  );
-  const lostRefresh = page.waitForEvent('requestfailed', request =>
-    request.url().endsWith('/auth/refresh'),
-  );
+  await dropNextResponse(page, '/auth/refresh');
+  const lostRefresh = waitForFailedRequest(page, '/auth/refresh');
   const refreshedProfile = lostRefresh.then(() =>
     page.waitForResponse(`${apiUrl}/me`),
   );

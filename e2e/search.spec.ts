@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getHeading } from './support/locators';
 import { SearchDriver } from './support/search';
 
 test('acceptance check 1: topic, two cities and three months list only matching seminars, by date', async ({
@@ -60,7 +61,7 @@ test('scrolling loads further pages, and pressing the tab returns to the filters
 }) => {
   await app.launch();
   await expect(page.getByText(/seminars, by date/)).toBeVisible();
-  const heading = page.getByRole('heading', { name: 'Find a seminar' });
+  const heading = getHeading(page, 'Find a seminar');
   const nextPage = page.waitForResponse(/\/seminars\?.*cursor=/);
 
   await page.mouse.move(195, 500);
@@ -83,7 +84,7 @@ test('a card shows a seat that is taken elsewhere without a reload', async ({
   const seminar = await createSeminar({ capacity: 2 });
   await app.launch();
   await new SearchDriver(page, t).searchFor(seminar.code);
-  await expect(page.getByText(`Found by its code`)).toBeVisible();
+  await expect(page.getByText('Found by its code')).toBeVisible();
   await expect(page.getByText('Only 2 places left')).toBeVisible();
 
   await createBooking({ account: await createAccount(), seminar });

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { getHeading, getSeminarCard } from './support/locators';
 import { SearchDriver } from './support/search';
 
 const WATCHED_IDS_QUERY =
@@ -26,16 +27,16 @@ test('acceptance check 5: signing in merges two local seminars with an account t
   createSeminar,
 }) => {
   const account = await createAccount();
-  const shared = await createSeminar({ title: 'Shift planning' });
-  const local = await createSeminar({ title: 'Bonus schemes' });
+  const sharedSeminar = await createSeminar({ title: 'Shift planning' });
+  const localSeminar = await createSeminar({ title: 'Bonus schemes' });
   await sql('INSERT INTO watch_item (user_id, seminar_id) VALUES ($1, $2)', [
     account.id,
-    shared.id,
+    sharedSeminar.id,
   ]);
   const search = new SearchDriver(page, t);
   await app.launch();
-  await search.watchSeminar(shared.code);
-  await search.watchSeminar(local.code);
+  await search.watchSeminar(sharedSeminar.code);
+  await search.watchSeminar(localSeminar.code);
   await app.openTab('Watchlist');
 
   await page.getByRole('button', { name: 'Sign in' }).click();
@@ -45,6 +46,8 @@ test('acceptance check 5: signing in merges two local seminars with an account t
   await expect(
     page.getByRole('button', { name: 'Remove from watchlist' }),
   ).toHaveCount(2);
+  await expect(getSeminarCard(page, sharedSeminar)).toBeVisible();
+  await expect(getSeminarCard(page, localSeminar)).toBeVisible();
 });
 
 test('a swipe removes a seminar, and Undo restores it', async ({
@@ -59,7 +62,7 @@ test('a swipe removes a seminar, and Undo restores it', async ({
   await search.watchSeminar('BR-1042');
   await search.watchSeminar(seminar.code);
   await app.openTab('Watchlist');
-  const card = page.getByRole('button').filter({ hasText: 'Night work' });
+  const card = getSeminarCard(page, seminar);
 
   await swipeLeft(card, 200);
   await expect(card).toBeHidden();
@@ -83,7 +86,7 @@ test('a short swipe keeps the seminar, and its card still opens', async ({
   // The card ignores presses until it has moved back.
   await expect(async () => {
     await card.click();
-    await expect(page.getByRole('heading', { name: 'BR-1042' })).toBeVisible({
+    await expect(getHeading(page, 'BR-1042')).toBeVisible({
       timeout: 3000,
     });
   }).toPass();

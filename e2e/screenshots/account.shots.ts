@@ -1,10 +1,6 @@
-import {
-  createRegistrationSteps,
-  getButton,
-  getField,
-  openProfile,
-} from '../support/account';
+import { createRegistrationSteps, openProfile } from '../support/account';
 import { apiUrl } from '../support/environment';
+import { getButton, getField } from '../support/locators';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('sign in and reset', async ({ page, app, t, captureScreen }) => {

@@ -1,5 +1,5 @@
-import { getButton } from '../support/account';
-import { getHeading, LONG_TITLE } from '../support/bookings';
+import { LONG_TITLE } from '../support/bookings';
+import { getButton, getHeading } from '../support/locators';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('My Seminars without bookings', async ({

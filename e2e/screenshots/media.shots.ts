@@ -1,5 +1,5 @@
-import { getButton } from '../support/account';
 import { publishDemoMedia } from '../support/bookings';
+import { getButton } from '../support/locators';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('media', async ({

@@ -1,4 +1,4 @@
-import { getButton, getField } from '../support/account';
+import { getButton, getField } from '../support/locators';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('signed out', async ({ page, context, app, t, captureScreen }) => {

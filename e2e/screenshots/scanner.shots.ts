@@ -1,4 +1,4 @@
-import { createQrCodeImage, denyCamera, scanImage } from '../support/scanner';
+import { createQrCodeImage, scanImage } from '../support/scanner';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('camera', async ({ page, app, t, captureScreen }) => {
@@ -14,7 +14,7 @@ test('camera', async ({ page, app, t, captureScreen }) => {
 });
 
 test('denied', async ({ page, app, t, captureScreen }) => {
-  await denyCamera(page);
+  await app.setPermission('camera', 'denied');
   await app.launch();
   await page.getByRole('button', { name: t('scanner.title') }).click();
   await expect(page.getByText(t('scanner.denied.title'))).toBeVisible();

@@ -1,15 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { PASSWORD } from './builders';
 import { apiUrl } from './environment';
-
-export function getField(page: Page, label: string) {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton, getField } from './locators';
 
 export function openProfile(page: Page, t: TFunction) {
   return page
@@ -23,7 +17,7 @@ export function createRegistrationSteps(page: Page, t: TFunction) {
   return {
     async enterLogin(email: string) {
       await getField(page, t('auth.email')).fill(email);
-      await getField(page, t('auth.password')).fill('correct-horse-42');
+      await getField(page, t('auth.password')).fill(PASSWORD);
       await pressNext();
     },
     async enterContact() {
@@ -47,8 +41,22 @@ export function createRegistrationSteps(page: Page, t: TFunction) {
   };
 }
 
-/** Waits for a mail to `address` with a link to `path`, and returns the link. */
-export async function waitForMailedLink(
+/** Completes all four steps of the open registration form. */
+export async function submitRegistration(
+  page: Page,
+  t: TFunction,
+  email: string,
+) {
+  const steps = createRegistrationSteps(page, t);
+  await steps.enterLogin(email);
+  await steps.enterContact();
+  await steps.enterWorkplace();
+  await steps.pressNext();
+  await steps.acceptTerms();
+}
+
+/** Waits for a mail to `address` with a link to `path`, and opens the link in a new page. */
+export async function openMailedLink(
   page: Page,
   address: string,
   path: string,
@@ -63,5 +71,18 @@ export async function waitForMailedLink(
     link = words.find(word => word.includes(`${path}?`)) ?? '';
     expect(link).not.toBe('');
   }).toPass({ timeout: 20_000 });
-  return link;
+  const linkPage = await page.context().newPage();
+  await linkPage.goto(link);
+  return linkPage;
+}
+
+/** Confirms `address` through its English verification mail, and returns to the app. */
+export async function verifyEmailAddress(page: Page, address: string) {
+  const linkPage = await openMailedLink(page, address, '/auth/verify');
+  await getButton(linkPage, 'Confirm address').click();
+  await expect(getButton(linkPage, 'Confirm address')).toBeHidden();
+  await linkPage.close();
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
 }

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import { getButton, getField } from './locators';
+
 type TabName = 'Search' | 'Map' | 'Watchlist' | 'MySeminars' | 'More';
 
 /** The steps that many tests share, in the page's language. */
@@ -9,6 +11,17 @@ export class AppDriver {
     private readonly page: Page,
     private readonly t: TFunction,
   ) {}
+
+  /** Takes effect at the next launch. */
+  async setPermission(
+    name: 'camera' | 'location' | 'notifications' | 'calendar',
+    status: 'granted' | 'denied',
+  ) {
+    await this.page.addInitScript(
+      ([key, value]) => localStorage.setItem(key, value),
+      [`preview.permission.${name}`, status],
+    );
+  }
 
   async launch() {
     await this.page.goto('/');
@@ -39,12 +52,8 @@ export class AppDriver {
     email: string;
     password: string;
   }) {
-    const passwordField = this.page.getByLabel(this.t('auth.password'), {
-      exact: true,
-    });
-    await this.page
-      .getByRole('textbox', { name: this.t('auth.email'), exact: true })
-      .fill(email);
+    const passwordField = getField(this.page, this.t('auth.password'));
+    await getField(this.page, this.t('auth.email')).fill(email);
     await passwordField.fill(password);
     await this.getSignInButton().click();
     await expect(passwordField).toBeHidden();
@@ -55,9 +64,6 @@ export class AppDriver {
   }
 
   private getSignInButton() {
-    return this.page.getByRole('button', {
-      name: this.t('auth.signIn'),
-      exact: true,
-    });
+    return getButton(this.page, this.t('auth.signIn'));
   }
 }

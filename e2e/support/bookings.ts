@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { RunSql } from './database';
 
 export const LONG_TITLE =
@@ -25,16 +23,4 @@ export function setBookingStatus(
     booking.id,
     status,
   ]);
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-/** Locates the seminar's card in My Seminars, which contains the status chip. */
-export function getSeminarCard(page: Page, seminar: { title: string }) {
-  // A notification's name contains the title too, but not as a text of its own.
-  return page
-    .getByRole('button')
-    .filter({ has: page.getByText(seminar.title, { exact: true }) });
 }

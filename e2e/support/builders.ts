@@ -1,11 +1,13 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { expect, type APIRequestContext } from '@playwright/test';
 import moment from 'moment-timezone';
 
 import { insertRow, type RunSql } from './database';
 import { apiUrl } from './environment';
 
-type Fields = Record<string, unknown>;
+export const PASSWORD = 'correct-horse-42';
+
+export type Fields = Record<string, unknown>;
 
 /** Registers a verified account. `overrides` are fields of POST /auth/register. */
 export async function createAccount(
@@ -15,7 +17,7 @@ export async function createAccount(
 ) {
   const registration = {
     email: `member-${randomUUID().slice(0, 8)}@example.org`,
-    password: 'correct-horse-42',
+    password: PASSWORD,
     firstName: 'Miriam',
     lastName: 'Albrecht',
     employer: 'Rheintal Logistik GmbH',
@@ -50,12 +52,14 @@ export async function createSeminar(
     'SELECT hotel.* FROM hotel JOIN venue ON venue.id = hotel.venue_id WHERE city = $1 ORDER BY hotel.name',
     [city],
   );
+  // No test deletes a seminar, so the row count gives a unique code.
+  const [{ count }] = await sql('SELECT count(*)::int FROM seminar');
   const isOnline = overrides.format === 'online';
   const start = moment
     .tz('09:00', 'HH:mm', 'Europe/Berlin')
     .add(startsInDays, 'days');
   const seminar = {
-    code: `WS-${randomInt(10_000, 100_000)}`,
+    code: `WS-${10_000 + count}`,
     title: 'Works council practice workshop',
     topicId: template.topic_id,
     format: 'inPerson',

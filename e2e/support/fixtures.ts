@@ -4,7 +4,12 @@ import type { TFunction } from 'i18next';
 import { createI18n } from '../../src/i18n/i18n';
 import type { Language } from '../../src/i18n/language';
 import { AppDriver } from './app-driver';
-import { createAccount, createBooking, createSeminar } from './builders';
+import {
+  createAccount,
+  createBooking,
+  createSeminar,
+  type Fields,
+} from './builders';
 import { connectToDatabase, type RunSql } from './database';
 
 // Chromium logs every refused or failed request, also those that the app handles.
@@ -12,7 +17,11 @@ import { connectToDatabase, type RunSql } from './database';
 const NETWORK_LOG_PATTERN =
   /^(Failed to load resource(?!.*status of 500)|WebSocket connection to)/;
 
-type Fields = Record<string, unknown>;
+interface BookingScenario {
+  account: Awaited<ReturnType<typeof createAccount>>;
+  seminar: Awaited<ReturnType<typeof createSeminar>>;
+  booking: Awaited<ReturnType<typeof createBooking>>;
+}
 
 interface Fixtures {
   app: AppDriver;
@@ -25,6 +34,12 @@ interface Fixtures {
   createBooking: (
     fields: Parameters<typeof createBooking>[1],
   ) => ReturnType<typeof createBooking>;
+  /** Creates an account, a seminar and their booking from the overrides, and signs in. */
+  signInWithBooking: (overrides?: {
+    account?: Fields;
+    seminar?: Fields;
+    status?: string;
+  }) => Promise<BookingScenario>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -71,6 +86,17 @@ export const test = base.extend<Fixtures>({
     provide(overrides => createSeminar(sql, overrides)),
   createBooking: ({ sql }, provide) =>
     provide(fields => createBooking(sql, fields)),
+  signInWithBooking: ({ app, sql, request, language }, provide) =>
+    provide(async ({ status = 'reserved', ...overrides } = {}) => {
+      const account = await createAccount(sql, request, {
+        language,
+        ...overrides.account,
+      });
+      const seminar = await createSeminar(sql, overrides.seminar);
+      const booking = await createBooking(sql, { account, seminar, status });
+      await app.signIn(account);
+      return { account, seminar, booking };
+    }),
 });
 
 export { expect };

@@ -16,9 +16,3 @@ export async function scanImage(page: Page, buffer: Buffer) {
     .getByLabel('QR code image')
     .setInputFiles({ name: 'code.png', mimeType: 'image/png', buffer });
 }
-
-export async function denyCamera(page: Page) {
-  await page.addInitScript(() =>
-    localStorage.setItem('preview.permission.camera', 'denied'),
-  );
-}
