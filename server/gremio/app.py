@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from gremio.bookings.writer_slots import create_writer_slots
+from gremio.cache_control import NoStoreMiddleware
 from gremio.database import create_engine
 from gremio.error_handlers import add_error_handlers
 from gremio.logs import add_log_filters
@@ -46,6 +47,7 @@ def create_app(
     app.state.mail_sender = mail_sender
     app.state.weather_client = weather_client
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     add_log_filters()
     add_routes(app)

@@ -36,5 +36,4 @@ async def export_account(
     session: DatabaseSession, user: CurrentUser, response: Response
 ) -> AccountExport:
     response.headers["Content-Disposition"] = 'attachment; filename="gremio-export.json"'
-    response.headers["Cache-Control"] = "no-store"
     return await build_account_export(session=session, user=user)

@@ -35,6 +35,5 @@ async def get_booking_document(
         headers={
             # No user text: a CHECK constraint limits the code to letters, digits and a dash.
             "Content-Disposition": f'attachment; filename="{kind}-{facts.seminar.code}.pdf"',
-            "Cache-Control": "no-store",
         },
     )

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
 from gremio.accounts.dependencies import CurrentUserId
 from gremio.database import DatabaseSession
@@ -12,9 +12,7 @@ router = APIRouter(tags=["participants"])
 
 @router.get("/seminars/{seminar_id}/participants")
 async def list_participants(
-    session: DatabaseSession, user_id: CurrentUserId, seminar_id: UUID, response: Response
+    session: DatabaseSession, user_id: CurrentUserId, seminar_id: UUID
 ) -> list[Participant]:
     """The other booked participants who unlocked their profile, by last name."""
-    # The phone's HTTP cache would otherwise write the names to disk.
-    response.headers["Cache-Control"] = "no-store"
     return await service.list_participants(session=session, seminar_id=seminar_id, user_id=user_id)
