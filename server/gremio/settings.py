@@ -6,11 +6,12 @@ from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
 from fastapi import Depends, Request
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Secret = Annotated[SecretStr, Field(min_length=32)]
-BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+WebUrl = Annotated[str, Field(pattern=r"^https?://")]
+BaseUrl = Annotated[WebUrl, AfterValidator(lambda url: url.rstrip("/"))]
 
 
 def _check_database_url(url: str) -> str:
@@ -46,11 +47,11 @@ class Settings(DatabaseSettings):
 
     provider_name: str
     provider_address: str
-    provider_email: str
+    provider_email: EmailStr
     provider_phone: str
-    provider_terms_url: str
-    provider_privacy_url: str
-    provider_imprint_url: str
+    provider_terms_url: WebUrl
+    provider_privacy_url: WebUrl
+    provider_imprint_url: WebUrl
     provider_cancellation_terms_de: str
     provider_cancellation_terms_en: str
 
@@ -59,12 +60,12 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_from_address: str
+    smtp_from_address: EmailStr
 
     apple_team_id: str | None = None
     android_certificate_fingerprints: list[str] = []
-    app_store_url: str | None = None
-    play_store_url: str | None = None
+    app_store_url: WebUrl | None = None
+    play_store_url: WebUrl | None = None
 
 
 async def get_settings(request: Request) -> Settings:

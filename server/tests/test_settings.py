@@ -34,6 +34,23 @@ def test_malformed_database_url_is_named_without_its_password(url):
     assert "hunter2" not in str(error.value)
 
 
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("provider_email", "seminare(at)akademie.example"),
+        ("smtp_from_address", "app"),
+        ("provider_terms_url", "www.akademie.example/agb"),
+        ("provider_privacy_url", "/datenschutz"),
+        ("provider_imprint_url", "impressum"),
+        ("app_store_url", "gremio"),
+        ("play_store_url", "gremio"),
+    ],
+)
+def test_malformed_address_is_named(name, value):
+    with pytest.raises(ValidationError, match=name):
+        build_settings(**LOCATIONS, **{name: value})
+
+
 def test_printed_settings_hide_the_database_password():
     assert "hunter2" not in repr(build_settings(**LOCATIONS))
 
