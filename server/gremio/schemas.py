@@ -37,8 +37,15 @@ def _normalize_text(value: object) -> object:
     return unicodedata.normalize("NFC", value).strip() if isinstance(value, str) else value
 
 
+def _convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
+IS_STORABLE = BeforeValidator(_reject_unstorable_characters)
+BLANK_IS_NONE = BeforeValidator(_convert_blank_to_none)
+
 # Both types refuse what PostgreSQL cannot store. Limit them with `Field(max_length=...)`.
-VerbatimText = Annotated[str, BeforeValidator(_reject_unstorable_characters)]
+VerbatimText = Annotated[str, IS_STORABLE]
 InputText = Annotated[str, BeforeValidator(_normalize_text)]
 
 # Bounded, so that date arithmetic and time zone conversion cannot overflow.

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import func, select
+from sqlmodel import delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.accounts.errors import EmailTakenError, IncorrectPasswordError, InvalidCredentialsError
@@ -132,6 +132,8 @@ async def replace_password(
         .on_conflict_do_update(index_elements=["user_id"], set_={"password_hash": password_hash})
     )
     await revoke_tokens(session=session, user_id=user_id, purpose=TokenPurpose.PASSWORD_RESET)
+    # A reset mail that is still queued would get a new token when it is sent.
+    await session.exec(delete(OutboxEntry).filter_by(user_id=user_id, kind=MailKind.PASSWORD_RESET))
     await end_other_login_sessions(
         session=session, user_id=user_id, current_login_session_id=current_login_session_id
     )

@@ -7,10 +7,10 @@ in JavaScript, without flags. Constraints precede validators, or the schema omit
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
-from gremio.schemas import InputText, VerbatimText
+from gremio.schemas import BLANK_IS_NONE, IS_STORABLE, InputText, VerbatimText
 
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 128
@@ -29,12 +29,6 @@ def _normalize_email(value: str) -> str:
     return address.normalized.lower()
 
 
-def _convert_blank_to_none(value: object) -> object:
-    return None if isinstance(value, str) and not value.strip() else value
-
-
-_BLANK_IS_NONE = BeforeValidator(_convert_blank_to_none)
-
 Email = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=254, pattern=r"^[^\s@]+@[^\s@]+\.[^\s@]+$"),
@@ -47,6 +41,7 @@ NewPassword = Annotated[
         max_length=MAX_PASSWORD_LENGTH,
         pattern=f"{_LETTER}.*[0-9]|[0-9].*{_LETTER}",
     ),
+    IS_STORABLE,
 ]
 ExistingPassword = Annotated[VerbatimText, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 Token = Annotated[VerbatimText, Field(max_length=1000)]
@@ -62,7 +57,7 @@ _Phone = Annotated[
         rf"(?:[0-9]{_PHONE_SEPARATOR}*){{6,20}}$",
     ),
 ]
-OptionalPhone = Annotated[_Phone | None, _BLANK_IS_NONE]
-ProfileBio = Annotated[Annotated[InputText, Field(max_length=500)] | None, _BLANK_IS_NONE]
-HotelNotes = Annotated[Annotated[InputText, Field(max_length=300)] | None, _BLANK_IS_NONE]
-PushToken = Annotated[Annotated[InputText, Field(max_length=4096)] | None, _BLANK_IS_NONE]
+OptionalPhone = Annotated[_Phone | None, BLANK_IS_NONE]
+ProfileBio = Annotated[Annotated[InputText, Field(max_length=500)] | None, BLANK_IS_NONE]
+HotelNotes = Annotated[Annotated[InputText, Field(max_length=300)] | None, BLANK_IS_NONE]
+PushToken = Annotated[Annotated[InputText, Field(max_length=4096)] | None, BLANK_IS_NONE]

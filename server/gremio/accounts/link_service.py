@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from gremio.accounts.auth_service import replace_password
 from gremio.accounts.errors import RateLimitedError
 from gremio.accounts.models import TokenPurpose, UserAccount
-from gremio.accounts.one_time_tokens import redeem_token
+from gremio.accounts.one_time_tokens import find_token_user, redeem_token
 from gremio.accounts.passwords import hash_password
 from gremio.accounts.rate_limits import RateLimit, enforce_rate_limit
 from gremio.mail.models import MailKind, OutboxEntry
@@ -50,17 +50,21 @@ async def request_reset_mail(*, session: AsyncSession, email: str, client_addres
 
 async def reset_password(*, session: AsyncSession, token: str, password: str) -> bool:
     """Return whether `token` was valid."""
-    user = await redeem_token(session=session, token=token, purpose=TokenPurpose.PASSWORD_RESET)
-    if user is not None:
-        await replace_password(
-            session=session,
-            user_id=user.id,
-            password_hash=await hash_password(password),
-            current_login_session_id=None,
-        )
-        # The link arrived by mail, which proves the address too.
-        _mark_email_verified(user)
-    return user is not None
+    purpose = TokenPurpose.PASSWORD_RESET
+    if await find_token_user(session=session, token=token, purpose=purpose) is None:
+        return False
+    # Hashing can wait for seconds, and must hold neither a connection nor the token's row lock.
+    await session.commit()
+    password_hash = await hash_password(password)
+    user = await redeem_token(session=session, token=token, purpose=purpose)
+    if user is None:
+        return False
+    await replace_password(
+        session=session, user_id=user.id, password_hash=password_hash, current_login_session_id=None
+    )
+    # The link arrived by mail, which proves the address too.
+    _mark_email_verified(user)
+    return True
 
 
 def _mark_email_verified(user: UserAccount) -> None:

@@ -8,12 +8,10 @@ from pydantic import AfterValidator, Field
 from gremio.bookings.models import BookingStatus, BookingStep, CancellationReason
 from gremio.catalogue.schemas import SeminarSummary
 from gremio.errors import ErrorResponse
-from gremio.schemas import ApiModel, InputDate, InputText
+from gremio.schemas import BLANK_IS_NONE, ApiModel, InputDate, InputText
 
-_BLANK_TO_NONE = AfterValidator(lambda text: text or None)
-
-Note = Annotated[Annotated[InputText, Field(max_length=300)] | None, _BLANK_TO_NONE]
-NecessityReason = Annotated[Annotated[InputText, Field(max_length=1000)] | None, _BLANK_TO_NONE]
+Note = Annotated[Annotated[InputText, Field(max_length=300)] | None, BLANK_IS_NONE]
+NecessityReason = Annotated[Annotated[InputText, Field(max_length=1000)] | None, BLANK_IS_NONE]
 CompletedSteps = Annotated[
     list[BookingStep], AfterValidator(lambda steps: list(dict.fromkeys(steps)))
 ]

@@ -4,6 +4,7 @@ import re
 import pytest
 
 from gremio.accounts.link_service import RESET_MAILS_PER_EMAIL, VERIFICATION_MAILS_PER_USER
+from gremio.accounts.passwords import hash_password
 from tests.accounts.api import get_profile, log_in, register
 from tests.accounts.builders import create_user
 
@@ -166,3 +167,25 @@ async def test_reset_mails_are_limited_without_an_error(client, user, deliver_ma
 
     assert {response.status_code for response in responses} == {202}
     assert len(await deliver_mail()) == max_count
+
+
+async def test_reset_discards_a_reset_mail_that_is_still_queued(client, reset_link, deliver_mail):
+    await request_reset(client)
+
+    await submit_password(client, reset_link)
+
+    assert await deliver_mail() == []
+
+
+async def test_reset_holds_no_connection_during_hashing(app, client, reset_link, monkeypatch):
+    connection_counts = []
+
+    async def hash_and_record(password):
+        connection_counts.append(app.state.engine.pool.checkedout())
+        return await hash_password(password)
+
+    monkeypatch.setattr("gremio.accounts.link_service.hash_password", hash_and_record)
+
+    await submit_password(client, reset_link)
+
+    assert connection_counts == [0]

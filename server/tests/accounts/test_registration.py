@@ -63,6 +63,7 @@ async def test_concurrent_registrations_make_one_account(client):
         ("password", "letters only"),
         ("password", "1234567890"),
         ("password", "a1" * 65),
+        ("password", "correct horse\x0042"),
         ("firstName", "  "),
         ("lastName", "Be\x00cker"),
         ("phone", "12345"),
