@@ -33,7 +33,7 @@ _REQUIRED_STATUSES = {
 async def compose_mail(
     *, session: AsyncSession, settings: Settings, entry: OutboxEntry
 ) -> Mail | None:
-    """Return None if what the mail would say is no longer true."""
+    """Return None if what the mail would say is no longer true, or another mail will say it."""
     compose_content = _compose_booking_content if entry.booking_id else _compose_link_content
     content = await compose_content(session, settings, entry)
     return render_mail(settings=settings, entry_id=entry.id, content=content) if content else None
@@ -71,7 +71,7 @@ async def _compose_booking_content(
         .where(Booking.id == entry.booking_id)
     )
     row = result.first()
-    if row is None:
+    if row is None or await _has_later_duplicate(session, entry):
         return None
     facts = BookingFacts(*row)
     if entry.user_id is None:
@@ -79,6 +79,17 @@ async def _compose_booking_content(
     if facts.user is None or not _is_current(entry, facts, facts.user):
         return None
     return build_owner_content(settings=settings, kind=entry.kind, facts=facts, user=facts.user)
+
+
+async def _has_later_duplicate(session: AsyncSession, entry: OutboxEntry) -> bool:
+    """Several changes in a row queue one entry each, and all would render the same mail."""
+    duplicates = select(OutboxEntry.id).filter_by(
+        kind=entry.kind,
+        user_id=entry.user_id,
+        booking_id=entry.booking_id,
+        expected_start_at=entry.expected_start_at,
+    )
+    return bool(await session.scalar(duplicates.where(OutboxEntry.created_at > entry.created_at)))
 
 
 def _is_current(entry: OutboxEntry, facts: BookingFacts, user: UserAccount) -> bool:
