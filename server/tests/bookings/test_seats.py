@@ -56,6 +56,21 @@ async def test_more_capacity_promotes_in_order(sql, bookings):
     assert await sql.fetchval("SELECT booked_count FROM seminar") == 3
 
 
+async def test_bulk_promotion_writes_each_remaining_waiter_once(session, sql):
+    """The number of writes determines how long the booking lock is held."""
+    await create_seminar(session, capacity=0)
+    await sql.execute(
+        "INSERT INTO booking (seminar_id) SELECT id FROM seminar, generate_series(1, 40)"
+    )
+    query = "SELECT pg_stat_get_xact_tuples_updated('booking'::regclass)"
+
+    async with sql.transaction():
+        initial_count = await sql.fetchval(query)
+        await sql.execute("UPDATE seminar SET capacity = 20")
+
+        assert await sql.fetchval(query) - initial_count == 40
+
+
 async def test_demoted_booking_goes_to_the_end_of_the_waitlist(sql, bookings):
     await set_status(sql, bookings[0], "waitlisted")
     await set_status(sql, bookings[1], "cancelled")

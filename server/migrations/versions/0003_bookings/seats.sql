@@ -38,7 +38,9 @@ BEGIN
         UPDATE booking SET updated_at = DEFAULT
         WHERE seminar_id = OLD.seminar_id
             AND status = 'waitlisted'
-            AND (waitlisted_at, id) > (OLD.waitlisted_at, OLD.id);
+            AND (waitlisted_at, id) > (OLD.waitlisted_at, OLD.id)
+            -- Once per transaction, or a bulk promotion would rewrite the queue for each row.
+            AND xmin <> pg_current_xact_id()::xid;
     END IF;
     RETURN NULL;
 END $$;
