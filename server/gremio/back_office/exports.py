@@ -4,10 +4,11 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.accounts.models import UserAccount
+from gremio.accounts.names import build_name_sort_key
 from gremio.back_office.bookings import BookingEntry
 from gremio.back_office.workbooks import CellValue, build_workbook
 from gremio.bookings.models import BookingStatus
-from gremio.bookings.stay import calculate_stay
+from gremio.bookings.stay import calculate_stay, needs_room
 from gremio.feedback.models import Feedback
 from gremio.localization import Language
 from gremio.mail.rendering import load_mail_texts
@@ -49,7 +50,7 @@ def build_rooming_list(*, code: str, entries: list[BookingEntry]) -> bytes:
     guests = [
         entry
         for entry in entries
-        if entry.booking.needs_hotel and entry.booking.status in _FIRM_STATUSES
+        if needs_room(entry.booking, entry.seminar) and entry.booking.status in _FIRM_STATUSES
     ]
     return build_workbook(
         title=code, column_widths=_NAME_WIDTHS | _STAY_WIDTHS, rows=_build_rows(guests)
@@ -77,7 +78,10 @@ def build_feedback_list(entries: list[tuple[Feedback, str]]) -> bytes:
 
 
 def _build_rows(entries: list[BookingEntry]) -> list[dict[str, CellValue]]:
-    return sorted(map(_build_row, entries), key=lambda row: str(row["Nachname"]).casefold())
+    entries = sorted(
+        entries, key=lambda entry: build_name_sort_key(entry.user) if entry.user else ""
+    )
+    return [_build_row(entry) for entry in entries]
 
 
 def _build_row(entry: BookingEntry) -> dict[str, CellValue]:
@@ -85,7 +89,7 @@ def _build_row(entry: BookingEntry) -> dict[str, CellValue]:
     row: dict[str, CellValue] = {
         "Nachname": _TEXTS["deleted_account"],
         "Status": _TEXTS["statuses"][booking.status],
-        "Hotel": _format_flag(booking.needs_hotel),
+        "Hotel": _format_flag(needs_room(booking, seminar)),
         "Anmerkung": booking.note,
         "Buchungsnummer": str(booking.id),
     }
@@ -100,7 +104,7 @@ def _build_row(entry: BookingEntry) -> dict[str, CellValue]:
         "E-Mail": user.email,
         "Telefon": user.phone,
     }
-    if booking.needs_hotel:
+    if needs_room(booking, seminar):
         stay = calculate_stay(
             start_at=seminar.start_at,
             end_at=seminar.end_at,

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import MISSING, AfterValidator, Field
 
 from gremio.bookings.models import BookingStatus, BookingStep, CancellationReason
 from gremio.catalogue.schemas import SeminarSummary
@@ -33,13 +33,12 @@ class BookingCreate(ApiModel):
 class BookingUpdate(ApiModel):
     """Omitted fields stay unchanged."""
 
-    # A factory keeps the default, which is never stored, out of the OpenAPI file.
-    needs_hotel: bool = Field(default_factory=bool)
-    arrive_prev_day: bool = Field(default_factory=bool)
-    note: Note = None
-    completed_steps: CompletedSteps = Field(default_factory=list)
-    meeting_date: InputDate | None = None
-    necessity_reason: NecessityReason = None
+    needs_hotel: bool | MISSING = MISSING
+    arrive_prev_day: bool | MISSING = MISSING
+    note: Note | MISSING = MISSING
+    completed_steps: CompletedSteps | MISSING = MISSING
+    meeting_date: InputDate | MISSING | None = MISSING
+    necessity_reason: NecessityReason | MISSING = MISSING
 
 
 class BookingPublic(ApiModel):

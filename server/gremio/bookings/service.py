@@ -43,7 +43,8 @@ _ERROR_BY_CONSTRAINT: dict[str | None, type[DomainError]] = {
     "booking_seminar_id_fkey": SeminarNotFoundError,
     "booking_user_id_fkey": NotAuthenticatedError,
 }
-_FIELDS_FIXED_AT_START = {"needs_hotel", "arrive_prev_day", "note"}
+_HOTEL_FIELDS = {"needs_hotel", "arrive_prev_day"}
+_FIELDS_FIXED_AT_START = _HOTEL_FIELDS | {"note"}
 
 _IS_BEFORE_START = exists().where(col(Seminar.id) == Booking.seminar_id, HAS_NOT_STARTED)
 _IS_ACTIVE = col(Booking.status).in_(ACTIVE_STATUSES)
@@ -129,9 +130,8 @@ async def update_booking(
 ) -> BookingPublic:
     await lock_bookings(session=session)
     booking = await get_booking(session=session, user_id=user_id, booking_id=booking_id)
-    values = request.model_dump(by_alias=False, exclude_unset=True)
-    if booking.seminar.format is SeminarFormat.ONLINE:
-        values |= {"needs_hotel": False, "arrive_prev_day": False}
+    is_online = booking.seminar.format is SeminarFormat.ONLINE
+    values = request.model_dump(by_alias=False, exclude=_HOTEL_FIELDS if is_online else None)
     changes = {name: value for name, value in values.items() if value != getattr(booking, name)}
     if not changes:
         return booking

@@ -4,6 +4,7 @@ from typing import Any, NamedTuple
 
 from gremio.accounts.models import UserAccount
 from gremio.bookings.models import Booking, BookingStatus
+from gremio.bookings.stay import needs_room
 from gremio.catalogue.models import Hotel, Seminar
 from gremio.formatting import format_price, format_time
 from gremio.localization import Language
@@ -68,7 +69,7 @@ def build_provider_content(
     )
     tables = [FactTable(seminar.title, seminar_rows)]
     if user is not None:
-        tables.append(FactTable(name, _describe_participant(user, booking, texts)))
+        tables.append(FactTable(name, _describe_participant(user, facts, texts)))
     return MailContent(
         to=settings.provider_email,
         language=_PROVIDER_LANGUAGE,
@@ -102,7 +103,7 @@ def _describe_order(facts: BookingFacts, language: Language) -> dict[str, str | 
 
 
 def _describe_participant(
-    user: UserAccount, booking: Booking, texts: dict[str, Any]
+    user: UserAccount, facts: BookingFacts, texts: dict[str, Any]
 ) -> dict[str, str | None]:
     rows = {
         "email": user.email if user.email_verified else f"{user.email} {texts['unverified']}",
@@ -110,7 +111,7 @@ def _describe_participant(
         "employer": f"{user.employer} ({user.company_postcode})",
         "role": texts["roles"][user.role],
     }
-    if booking.needs_hotel:
+    if needs_room(facts.booking, facts.seminar):
         smoking = texts["smoking" if user.hotel_smoking else "non_smoking"]
         rows["room"] = f"{texts['rooms'][user.hotel_room]}, {smoking}"
         rows["hotel_notes"] = user.hotel_notes

@@ -1,10 +1,10 @@
-import unicodedata
 from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.accounts.models import UserAccount
+from gremio.accounts.names import build_name_sort_key
 from gremio.bookings.models import Booking, BookingStatus
 from gremio.participants.errors import ParticipantsForbiddenError
 from gremio.participants.schemas import Participant
@@ -23,12 +23,7 @@ async def list_participants(
             col(UserAccount.profile_unlocked),
         )
     )
-    users = sorted(result, key=_build_sort_key)
+    users = sorted(result, key=build_name_sort_key)
     if user_id not in {user.id for user in users}:
         raise ParticipantsForbiddenError
     return [Participant.model_validate(user) for user in users if user.id != user_id]
-
-
-def _build_sort_key(user: UserAccount) -> str:
-    # Decomposing sorts "Özdemir" under O, whatever the collation of the database.
-    return unicodedata.normalize("NFKD", f"{user.last_name} {user.first_name}").casefold()

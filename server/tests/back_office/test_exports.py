@@ -52,6 +52,28 @@ async def test_hotel_export_has_only_firm_guests_and_their_stay(session, seminar
     assert row.keys().isdisjoint({"Arbeitgeber", "Funktion", "E-Mail", "Telefon", "Anmerkung"})
 
 
+async def test_seminar_that_went_online_has_no_guests(session, seminar, run_command, sql):
+    await create_booking(session, seminar=seminar, status="booked", needs_hotel=True)
+    await sql.execute("UPDATE seminar SET format = 'online', hotel_id = NULL")
+
+    for options in ([], ["--hotel"]):
+        await run_command("bookings", "export", "BR-1042", *options)
+
+    assert [(row["Hotel"], row["Nächte"]) for row in read_rows("BR-1042.xlsx")] == [("nein", None)]
+    assert read_rows("BR-1042-hotel.xlsx") == []
+
+
+async def test_export_is_in_alphabetical_order(session, seminar, run_command):
+    names = [("Özdemir", "Ben"), ("Ozolins", "Ben"), ("Weber", "Anna"), ("Weber", "Jana")]
+    for last_name, first_name in reversed(names):
+        user = await create_user(session, last_name=last_name, first_name=first_name)
+        await create_booking(session, user=user, seminar=seminar)
+
+    await run_command("bookings", "export", "BR-1042")
+
+    assert [(row["Nachname"], row["Vorname"]) for row in read_rows("BR-1042.xlsx")] == names
+
+
 async def test_booking_of_a_deleted_account_is_exported_without_a_name(session, run_command, sql):
     seminar = await create_past_seminar(session)
     await create_booking(session, seminar=seminar, status="completed", needs_hotel=True)

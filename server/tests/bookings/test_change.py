@@ -112,6 +112,30 @@ async def test_steps_can_be_ticked_after_the_start(user_client, started_reservat
     assert response.json()["completedSteps"] == ["employerNotice"]
 
 
+async def test_steps_can_be_ticked_after_the_start_of_a_seminar_that_went_online(
+    user_client, sql, started_reservation
+):
+    await sql.execute("UPDATE booking SET needs_hotel = true")
+    await sql.execute("UPDATE seminar SET format = 'online', hotel_id = NULL")
+
+    response = await user_client.patch(
+        f"/bookings/{started_reservation.id}", json={"completedSteps": ["employerNotice"]}
+    )
+
+    assert response.status_code == 200
+
+
+async def test_patch_ignores_hotel_answers_for_an_online_seminar(user_client, session, user):
+    seminar = await create_seminar(session, format=SeminarFormat.ONLINE)
+    booking = await create_booking(session, user=user, seminar=seminar)
+
+    response = await user_client.patch(
+        f"/bookings/{booking.id}", json={"needsHotel": True, "arrivePrevDay": True}
+    )
+
+    assert (response.json()["needsHotel"], response.json()["arrivePrevDay"]) == (False, False)
+
+
 async def test_cancelled_booking_cannot_be_edited(user_client, session, user):
     booking = await create_booking_with_status(session, user, BookingStatus.CANCELLED)
 

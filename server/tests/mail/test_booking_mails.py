@@ -182,3 +182,30 @@ async def test_reminder_is_not_sent_after_the_start(session, queue_mail, deliver
     await queue_mail(booking, MailKind.STARTS_SOON)
 
     assert await deliver_mail() == []
+
+
+async def test_move_in_two_statements_gives_one_mail(session, sql, deliver_mail):
+    await create_booking(session)
+
+    await sql.execute("UPDATE seminar SET start_at = start_at + interval '1 day'")
+    await sql.execute("UPDATE seminar SET end_at = end_at + interval '1 day'")
+
+    assert len(await deliver_mail()) == 1
+
+
+async def test_provider_gets_one_mail_per_booking_for_queued_changes(session, sql, deliver_mail):
+    for _ in range(2):
+        await create_booking(session, status="booked")
+    await clear_announcements(sql)
+
+    for note in ("Vegetarian", "Vegan"):
+        await sql.execute("UPDATE booking SET note = $1", note)
+
+    assert ["Anmerkung: Vegan" in mail.text for mail in await deliver_mail()] == [True, True]
+
+
+async def test_provider_gets_no_room_for_a_seminar_that_went_online(session, sql, deliver_mail):
+    await create_booking(session, status="booked", needs_hotel=True)
+    await sql.execute("UPDATE seminar SET format = 'online', hotel_id = NULL")
+
+    assert not any("Einzelzimmer" in mail.text for mail in await deliver_mail())
