@@ -18,7 +18,7 @@ LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
 def create_dev_app(*, settings: Settings, auto_confirm: bool) -> ASGIApp:
     mail_sender, weather_client = FakeMailSender(), FakeWeatherClient()
-    app = create_app(settings=settings, mail_sender=mail_sender, weather_client=weather_client)
+    app = create_app(settings=settings, weather_client=weather_client)
     app.include_router(create_mailbox_router(mail_sender))
 
     engine = app.state.engine

@@ -9,7 +9,6 @@ from gremio.cache_control import NoStoreMiddleware
 from gremio.database import create_engine
 from gremio.error_handlers import add_error_handlers
 from gremio.logs import add_log_filters
-from gremio.mail.sender import MailSender
 from gremio.realtime.listener import run_event_listener
 from gremio.realtime.sockets import SocketServer
 from gremio.routes import add_routes
@@ -20,9 +19,7 @@ from gremio.weather.client import WeatherClient
 MAX_BODY_BYTES = 64 * 1024
 
 
-def create_app(
-    *, settings: Settings, mail_sender: MailSender, weather_client: WeatherClient
-) -> FastAPI:
+def create_app(*, settings: Settings, weather_client: WeatherClient) -> FastAPI:
     engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
     sockets = SocketServer(engine=engine, settings=settings)
 
@@ -44,7 +41,6 @@ def create_app(
     app.state.settings = settings
     app.state.engine = engine
     app.state.writer_slots = create_writer_slots(settings)
-    app.state.mail_sender = mail_sender
     app.state.weather_client = weather_client
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(NoStoreMiddleware)

@@ -4,7 +4,6 @@ import gc
 import logging
 
 from gremio.app import create_app
-from gremio.mail.smtp import SmtpMailSender
 from gremio.settings import Settings
 from gremio.weather.cache import CachedWeatherClient
 from gremio.weather.open_meteo import OpenMeteoClient
@@ -14,7 +13,6 @@ logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
 settings = Settings()
 app = create_app(
     settings=settings,
-    mail_sender=SmtpMailSender(settings),
     weather_client=CachedWeatherClient(OpenMeteoClient(settings.weather_api_url)),
 )
 

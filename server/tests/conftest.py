@@ -103,8 +103,8 @@ def weather_client():
 
 
 @pytest.fixture
-async def app(settings, mail_sender, weather_client):
-    app = create_app(settings=settings, mail_sender=mail_sender, weather_client=weather_client)
+async def app(settings, weather_client):
+    app = create_app(settings=settings, weather_client=weather_client)
     yield app
     await app.state.engine.dispose()
 

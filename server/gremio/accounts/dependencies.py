@@ -7,7 +7,7 @@ from fastapi import Depends, Request
 from fastapi.security import OAuth2PasswordBearer
 
 from gremio.accounts.errors import NotAuthenticatedError
-from gremio.accounts.login_sessions import authenticate
+from gremio.accounts.login_sessions import verify_access_token
 from gremio.accounts.models import UserAccount
 from gremio.accounts.tokens import TokenClaims
 from gremio.database import DatabaseSession
@@ -24,7 +24,7 @@ async def get_current_claims(
 ) -> TokenClaims:
     if token is None:
         raise NotAuthenticatedError
-    return await authenticate(
+    return await verify_access_token(
         session=session, settings=request.app.state.settings, access_token=token
     )
 

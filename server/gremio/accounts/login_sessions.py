@@ -28,7 +28,7 @@ async def start_login_session(
     return issue_tokens(settings=settings, login_session=login_session)
 
 
-async def authenticate(
+async def verify_access_token(
     *, session: AsyncSession, settings: Settings, access_token: str
 ) -> TokenClaims:
     claims = decode_token(settings=settings, token=access_token, expected_type="access")

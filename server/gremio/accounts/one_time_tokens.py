@@ -3,6 +3,7 @@
 import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
+from urllib.parse import urlencode
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
@@ -10,7 +11,11 @@ from sqlmodel import and_, col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.accounts.models import OneTimeToken, TokenPurpose, UserAccount
+from gremio.localization import Language
+from gremio.settings import Settings
 
+VERIFICATION_PATH = "/auth/verify"
+RESET_PATH = "/auth/reset/confirm"
 TOKEN_LIFETIMES = {
     TokenPurpose.EMAIL_VERIFICATION: timedelta(days=7),
     TokenPurpose.PASSWORD_RESET: timedelta(hours=2),
@@ -26,6 +31,13 @@ def create_token(*, session: AsyncSession, user_id: UUID, purpose: TokenPurpose)
         )
     )
     return token
+
+
+def build_token_url(
+    *, settings: Settings, purpose: TokenPurpose, token: str, language: Language
+) -> str:
+    path = RESET_PATH if purpose is TokenPurpose.PASSWORD_RESET else VERIFICATION_PATH
+    return f"{settings.public_base_url}{path}?{urlencode({'token': token, 'lang': language})}"
 
 
 async def find_token_user(

@@ -1,7 +1,6 @@
 """Browser pages. A GET never uses up a token, because mail scanners open every link."""
 
 from typing import Annotated
-from urllib.parse import urlencode
 
 from fastapi import APIRouter, Form
 from fastapi.responses import HTMLResponse
@@ -10,29 +9,18 @@ from pydantic import TypeAdapter, ValidationError
 from gremio.accounts import link_service
 from gremio.accounts.fields import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword, Token
 from gremio.accounts.models import TokenPurpose, UserAccount
-from gremio.accounts.one_time_tokens import find_token_user
+from gremio.accounts.one_time_tokens import RESET_PATH, VERIFICATION_PATH, find_token_user
 from gremio.database import DatabaseSession
-from gremio.localization import Language
 from gremio.pages.rendering import PageRenderer, Pages
 from gremio.schemas import VerbatimText
-from gremio.settings import Settings
 
 _PACKAGE = "gremio.accounts"
-_VERIFICATION_PATH = "/auth/verify"
-_RESET_PATH = "/auth/reset/confirm"
 _new_password_adapter = TypeAdapter(NewPassword)
 
 router = APIRouter(include_in_schema=False)
 
 
-def build_token_url(
-    *, settings: Settings, purpose: TokenPurpose, token: str, language: Language
-) -> str:
-    path = _RESET_PATH if purpose is TokenPurpose.PASSWORD_RESET else _VERIFICATION_PATH
-    return f"{settings.public_base_url}{path}?{urlencode({'token': token, 'lang': language})}"
-
-
-@router.get(_VERIFICATION_PATH)
+@router.get(VERIFICATION_PATH)
 async def show_verification_form(
     session: DatabaseSession, pages: Pages, token: Token = ""
 ) -> HTMLResponse:
@@ -43,7 +31,7 @@ async def show_verification_form(
     return pages.render_page(_PACKAGE, "verify_email.html.jinja", email=user.email)
 
 
-@router.post(_VERIFICATION_PATH)
+@router.post(VERIFICATION_PATH)
 async def submit_verification_form(
     session: DatabaseSession, pages: Pages, token: Token = ""
 ) -> HTMLResponse:
@@ -52,7 +40,7 @@ async def submit_verification_form(
     return _render_result(pages, "email_verified", is_success=True)
 
 
-@router.get(_RESET_PATH)
+@router.get(RESET_PATH)
 async def show_reset_form(
     session: DatabaseSession, pages: Pages, token: Token = ""
 ) -> HTMLResponse:
@@ -60,7 +48,7 @@ async def show_reset_form(
     return _render_reset_form(pages, user, invalid_field=None)
 
 
-@router.post(_RESET_PATH)
+@router.post(RESET_PATH)
 async def submit_reset_form(
     session: DatabaseSession,
     pages: Pages,

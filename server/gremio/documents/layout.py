@@ -25,7 +25,7 @@ from gremio.documents.typography import (
     create_paragraph,
 )
 
-PAGE_WIDTH, PAGE_HEIGHT = A4
+_, PAGE_HEIGHT = A4
 # The margins of DIN 5008.
 LEFT_MARGIN = 25 * mm
 TEXT_WIDTH = 165 * mm

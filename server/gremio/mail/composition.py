@@ -6,8 +6,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.accounts.models import TokenPurpose, UserAccount
-from gremio.accounts.one_time_tokens import TOKEN_LIFETIMES, create_token
-from gremio.accounts.page_router import build_token_url
+from gremio.accounts.one_time_tokens import TOKEN_LIFETIMES, build_token_url, create_token
 from gremio.bookings.models import ACTIVE_STATUSES, Booking, BookingStatus
 from gremio.catalogue.models import Hotel, Seminar
 from gremio.mail.booking_content import BookingFacts, build_owner_content, build_provider_content

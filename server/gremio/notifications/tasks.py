@@ -22,7 +22,8 @@ from gremio.database import begin_session, fetch_rows
 from gremio.mail.models import MailKind, OutboxEntry
 from gremio.media.models import Media
 from gremio.notifications.models import Notification, NotificationKind
-from gremio.weather.client import WeatherClient, WeatherUnavailableError
+from gremio.weather.client import WeatherClient
+from gremio.weather.errors import WeatherUnavailableError
 from gremio.weather.schemas import WeatherDay
 
 # Each batch commits, so that a backlog never holds the booking lock for long.

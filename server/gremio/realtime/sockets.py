@@ -13,7 +13,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from gremio.accounts.errors import NotAuthenticatedError
-from gremio.accounts.login_sessions import authenticate
+from gremio.accounts.login_sessions import verify_access_token
 from gremio.accounts.tokens import TokenClaims, decode_token
 from gremio.database import begin_session
 from gremio.errors import ErrorResponse, InvalidInputError, ServiceUnavailableError
@@ -100,7 +100,7 @@ class SocketServer:
         # Registered before the query, so that a login session which ends meanwhile is noticed.
         self._claims_by_sid[sid] = claims
         async with begin_session(self._engine) as session:
-            await authenticate(session=session, settings=self._settings, access_token=token)
+            await verify_access_token(session=session, settings=self._settings, access_token=token)
         if sid not in self._claims_by_sid:
             raise NotAuthenticatedError
         return claims

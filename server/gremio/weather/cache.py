@@ -4,7 +4,8 @@ from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass, field
 
-from gremio.weather.client import WeatherClient, WeatherUnavailableError
+from gremio.weather.client import WeatherClient
+from gremio.weather.errors import WeatherUnavailableError
 from gremio.weather.schemas import WeatherDay
 
 FORECAST_TTL_SECONDS = 30 * 60

@@ -7,7 +7,8 @@ from datetime import date
 import httpx
 from pydantic import BaseModel, FiniteFloat
 
-from gremio.weather.client import FORECAST_DAY_COUNT, WeatherUnavailableError
+from gremio.weather.client import FORECAST_DAY_COUNT
+from gremio.weather.errors import WeatherUnavailableError
 from gremio.weather.schemas import WeatherCondition, WeatherDay
 
 logger = logging.getLogger(__name__)

@@ -54,11 +54,10 @@ def unreachable_database_url(request, tmp_path):
 
 
 async def test_api_starts_and_responds_with_503_without_a_database(
-    unreachable_database_url, settings, mail_sender, weather_client
+    unreachable_database_url, settings, weather_client
 ):
     app = create_app(
         settings=settings.model_copy(update={"database_url": unreachable_database_url}),
-        mail_sender=mail_sender,
         weather_client=weather_client,
     )
 

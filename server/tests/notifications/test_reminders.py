@@ -6,7 +6,7 @@ import pytest
 from gremio.berlin_time import BERLIN
 from gremio.notifications import tasks
 from gremio.notifications.tasks import create_start_reminders, create_weather_notes
-from gremio.weather.client import WeatherUnavailableError
+from gremio.weather.errors import WeatherUnavailableError
 from gremio.weather.schemas import WeatherCondition, WeatherDay
 from tests.accounts.builders import create_user
 from tests.bookings.builders import create_booking

@@ -7,7 +7,7 @@ from starlette.responses import Response
 
 from gremio.berlin_time import BERLIN
 from gremio.weather.cache import FAILURE_TTL_SECONDS, FORECAST_TTL_SECONDS, CachedWeatherClient
-from gremio.weather.client import WeatherUnavailableError
+from gremio.weather.errors import WeatherUnavailableError
 from gremio.weather.open_meteo import OpenMeteoClient
 
 HAMBURG = {"latitude": 53.55, "longitude": 9.99}

@@ -3,7 +3,7 @@ import socket
 import pytest
 from starlette.responses import HTMLResponse, JSONResponse
 
-from gremio.weather.client import WeatherUnavailableError
+from gremio.weather.errors import WeatherUnavailableError
 from gremio.weather.open_meteo import OpenMeteoClient
 
 

@@ -5,19 +5,11 @@ BEGIN
         WHEN NEW.profile_unlocked THEN coalesce(NEW.profile_unlocked_at, now())
     END;
     RETURN NEW;
-END;
-$$;
+END $$;
 
 CREATE TRIGGER stamp_profile_consent BEFORE INSERT OR UPDATE OF profile_unlocked ON user_account
-    FOR EACH ROW EXECUTE FUNCTION stamp_profile_consent();
+FOR EACH ROW EXECUTE FUNCTION stamp_profile_consent();
 
 -- Makes every API process disconnect the sockets of the login session.
-CREATE FUNCTION publish_login_session_end() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-    PERFORM publish_event('login_session_ended', OLD.id);
-    RETURN NULL;
-END;
-$$;
-
-CREATE TRIGGER publish_login_session_end AFTER DELETE ON login_session
-    FOR EACH ROW EXECUTE FUNCTION publish_login_session_end();
+CREATE TRIGGER publish_event AFTER DELETE ON login_session
+FOR EACH ROW EXECUTE FUNCTION publish_row_event('login_session_ended');
