@@ -8,7 +8,9 @@ from dev.mailbox import FakeMailSender
 from dev.weather import FakeWeatherClient
 from gremio.app import create_app
 from gremio.database import create_engine
+from gremio.mail.outbox import send_due_mail
 from tests.accounts.builders import create_user, sign_in
+from tests.mail.smtp_server import LocalSmtpServer
 from tests.support.databases import create_temporary_database
 from tests.support.servers import serve_app
 from tests.support.settings import build_settings
@@ -133,3 +135,23 @@ async def user_client(client, session, settings, user):
     """`client`, signed in as `user`."""
     client.headers.update(await sign_in(session, settings, user))
     return client
+
+
+@pytest.fixture
+def deliver_mail(engine, settings, mail_sender):
+    """Send the outbox and return the mails of this run, oldest first."""
+
+    async def deliver_mail():
+        mail_sender.mails.clear()
+        await send_due_mail(engine=engine, settings=settings, sender=mail_sender)
+        return list(reversed(mail_sender.mails))
+
+    return deliver_mail
+
+
+@pytest.fixture
+def smtp_server():
+    server = LocalSmtpServer()
+    server.start()
+    yield server
+    server.stop()

@@ -1,12 +1,12 @@
 import logging
 
-import httpx
 import pytest
 from sqlmodel import update
 
 from gremio.accounts.models import UserAccount
 from gremio.database import DatabaseSession
 from tests.accounts.builders import PASSWORD, create_user
+from tests.support.servers import create_http_client
 from tests.support.sockets import connect_socket
 from tests.support.waiting import wait_until
 
@@ -28,7 +28,7 @@ async def live_client(server_url, caplog):
     # The test's own client would log its URLs.
     caplog.set_level(logging.WARNING, "httpx")
     caplog.set_level(logging.INFO)
-    async with httpx.AsyncClient(base_url=server_url) as client:
+    async with create_http_client(server_url) as client:
         yield client
 
 

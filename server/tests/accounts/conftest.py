@@ -1,9 +1,6 @@
 import pytest
 
 from tests.accounts.builders import PASSWORD, create_user, sign_in
-from tests.mail.fixtures import deliver_mail
-
-__all__ = ["deliver_mail"]
 
 
 @pytest.fixture

@@ -5,8 +5,8 @@ from gremio.watchlist.models import WatchItem
 from tests.accounts.api import get_field_errors, register
 from tests.accounts.builders import PASSWORD, create_user
 from tests.bookings.builders import create_booking
+from tests.bookings.database import set_status
 from tests.catalogue.builders import create_past_seminar, create_seminar
-from tests.notifications.builders import set_status
 from tests.support.rows import save_row
 
 

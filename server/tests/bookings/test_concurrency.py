@@ -133,7 +133,7 @@ async def test_500_bookings_for_20_seats_with_cancellations(client, session, set
     all_headers = await sign_in_new_users(session, settings, 500)
     sql_cancellation_signals = asyncio.Queue()
 
-    async def book(index, headers):
+    async def book_and_cancel(index, headers):
         response = await post_booking(client, seminar.id, headers=headers)
         assert response.status_code == 201
         if index % 10 == 0:
@@ -155,7 +155,7 @@ async def test_500_bookings_for_20_seats_with_cancellations(client, session, set
     async with asyncio.TaskGroup() as tasks:
         tasks.create_task(cancel_seat_holders_by_sql())
         for index, headers in enumerate(all_headers):
-            tasks.create_task(book(index, headers))
+            tasks.create_task(book_and_cancel(index, headers))
 
     counts = await count_statuses(sql)
     assert (counts["reserved"], sum(counts.values())) == (20, 500)

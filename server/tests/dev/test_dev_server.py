@@ -1,7 +1,6 @@
 import socket
 from datetime import UTC, datetime, timedelta
 
-import httpx
 import pytest
 from sqlalchemy import make_url
 
@@ -9,14 +8,14 @@ from dev.app import create_dev_app
 from dev.back_office import CONFIRMATION_DELAY, confirm_new_bookings
 from dev.database import DatabaseSetupError, prepare_database
 from tests.bookings.builders import create_booking
-from tests.support.servers import serve_app
+from tests.support.servers import create_http_client, serve_app
 from tests.support.waiting import wait_until
 
 
 @pytest.fixture
 async def dev_client(settings):
     app = create_dev_app(settings=settings, auto_confirm=False)
-    async with serve_app(app) as url, httpx.AsyncClient(base_url=url) as client:
+    async with serve_app(app) as url, create_http_client(url) as client:
         yield client
 
 

@@ -1,4 +1,3 @@
-import httpx
 import pytest
 
 from dev.app import create_dev_app
@@ -8,7 +7,7 @@ from dev.settings import DevelopmentSettings
 from gremio.bookings.models import BookingStatus
 from tests.accounts.builders import build_auth_headers
 from tests.support.databases import create_temporary_database
-from tests.support.servers import serve_app
+from tests.support.servers import create_http_client, serve_app
 
 ACCOUNTS = load_source().accounts
 
@@ -28,7 +27,7 @@ async def demo_settings(tmp_path_factory):
 @pytest.fixture(scope="module")
 async def demo_client(demo_settings):
     app = create_dev_app(settings=demo_settings, auto_confirm=True)
-    async with serve_app(app) as url, httpx.AsyncClient(base_url=url) as client:
+    async with serve_app(app) as url, create_http_client(url) as client:
         yield client
 
 

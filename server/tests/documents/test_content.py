@@ -105,7 +105,8 @@ async def test_missing_prices_are_on_request(session, fetch_text, kind):
 
 async def test_costs_count_the_night_before(session, fetch_text):
     hotel = await create_hotel(session, nightly_rate_cents=12950)
-    seminar = await create_seminar(session, hotel=hotel)
+    start_at = datetime(2087, 1, 27, 13, tzinfo=UTC)
+    seminar = await create_seminar(session, hotel=hotel, start_at=start_at)
 
     text = await fetch_text("resolution", seminar=seminar, needs_hotel=True, arrive_prev_day=True)
 

@@ -1,7 +1,6 @@
 import asyncio
 import socket
 
-import httpx
 import pytest
 
 from gremio.app import create_app
@@ -9,7 +8,7 @@ from tests.bookings.builders import sign_in_new_users
 from tests.bookings.database import find_broken_invariants
 from tests.catalogue.builders import create_seminar
 from tests.faults.retries import book_with_retries, list_booking_ids
-from tests.support.servers import serve_app
+from tests.support.servers import create_http_client, serve_app
 
 TERMINATE_API_CONNECTIONS = """
     SELECT pg_terminate_backend(pid, $1) FROM pg_stat_activity
@@ -61,7 +60,7 @@ async def test_api_starts_and_responds_with_503_without_a_database(
         weather_client=weather_client,
     )
 
-    async with serve_app(app) as url, httpx.AsyncClient(base_url=url) as client:
+    async with serve_app(app) as url, create_http_client(url) as client:
         response = await client.get("/health")
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

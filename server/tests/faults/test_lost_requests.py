@@ -1,8 +1,6 @@
 import asyncio
 from contextlib import AsyncExitStack
 
-import httpx
-
 from benchmarks.processes import run_api_process
 from tests.accounts.builders import sign_in
 from tests.bookings.api import post_booking
@@ -10,12 +8,9 @@ from tests.bookings.builders import sign_in_new_users
 from tests.bookings.database import count_lock_waiters, find_broken_invariants
 from tests.catalogue.builders import create_seminar
 from tests.faults.retries import book_with_retries, list_booking_ids
+from tests.support.servers import create_http_client
 from tests.support.sockets import connect_socket
-from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
-
-
-def create_client(base_url):
-    return httpx.AsyncClient(base_url=base_url, timeout=WAIT_TIMEOUT_SECONDS)
+from tests.support.waiting import wait_until
 
 
 async def test_retry_after_a_lost_response_finds_the_booking(
@@ -23,7 +18,7 @@ async def test_retry_after_a_lost_response_finds_the_booking(
 ):
     seminar = await create_seminar(session)
     headers = await sign_in(session, settings, user)
-    async with create_client(server_url) as client:
+    async with create_http_client(server_url) as client:
         # The lock holds the request in the database while its client hangs up.
         async with sql.transaction():
             await sql.execute("SELECT lock_bookings()")
@@ -45,7 +40,8 @@ async def test_killing_one_of_two_processes_loses_and_duplicates_no_booking(sess
             await stack.enter_async_context(run_api_process(settings)) for _ in range(2)
         ]
         clients = [
-            await stack.enter_async_context(create_client(api.url)) for api in (killed, surviving)
+            await stack.enter_async_context(create_http_client(api.url))
+            for api in (killed, surviving)
         ]
         socket = await stack.enter_async_context(connect_socket(surviving.url))
         await socket.subscribe(seminar.id)

@@ -7,8 +7,8 @@ from contextlib import contextmanager
 from pathlib import Path
 
 import pytest
-from pydantic import SecretStr
 
+from benchmarks.processes import build_environment
 from tests.mail.builders import count_queued_mails, queue_reset_mail
 from tests.mail.smtp_server import find_free_port
 from tests.support.waiting import wait_until
@@ -41,15 +41,12 @@ def run_redis(redis_port, tmp_path):
 
 @pytest.fixture
 def run_celery(settings, redis_port, smtp_server, tmp_path):
-    values = settings.model_dump(exclude_defaults=True) | {
+    update = {
         "redis_url": f"redis://127.0.0.1:{redis_port}/0",
         "smtp_port": smtp_server.port,
         "smtp_security": "none",
     }
-    environment = os.environ | {
-        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
-        for name, value in values.items()
-    }
+    environment = os.environ | build_environment(settings.model_copy(update=update))
     environment["PYTHONPATH"] = str(SERVER_DIRECTORY)
 
     def run_celery(program, *arguments):

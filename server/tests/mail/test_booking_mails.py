@@ -7,8 +7,9 @@ from gremio.localization import Language
 from gremio.mail.models import MailKind, OutboxEntry
 from tests.accounts.builders import create_user
 from tests.bookings.builders import create_booking
+from tests.bookings.database import set_status
 from tests.catalogue.builders import create_past_seminar, create_seminar
-from tests.notifications.builders import clear_announcements, move_seminar, set_status
+from tests.notifications.builders import clear_announcements, move_seminar
 from tests.support.rows import save_row
 
 JOIN_LINK = "https://meet.example/br-1042"

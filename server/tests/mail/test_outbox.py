@@ -7,9 +7,9 @@ import pytest
 from gremio.mail.outbox import send_due_mail
 from gremio.mail.smtp import SmtpMailSender
 from tests.bookings.builders import create_booking
+from tests.bookings.database import set_status
 from tests.catalogue.builders import create_seminar
 from tests.mail.builders import count_queued_mails, make_retries_due, queue_reset_mail
-from tests.notifications.builders import set_status
 
 
 @pytest.fixture

@@ -14,10 +14,6 @@ async def move_seminar(sql, seminar_id, offset=timedelta(weeks=1)):
     )
 
 
-async def set_status(sql, booking, status):
-    await sql.execute("UPDATE booking SET status = $2 WHERE id = $1", booking.id, status)
-
-
 async def list_notification_kinds(sql):
     rows = await sql.fetch("SELECT kind FROM notification ORDER BY sequence_number")
     return [row["kind"] for row in rows]

@@ -2,8 +2,8 @@ import pytest
 
 from tests.accounts.builders import create_tokens
 from tests.bookings.builders import create_booking
+from tests.bookings.database import set_status
 from tests.catalogue.builders import create_seminar
-from tests.notifications.builders import set_status
 from tests.support.sockets import connect_socket
 
 

@@ -4,13 +4,13 @@ import pytest
 
 from gremio.notifications.tasks import create_media_notices
 from tests.bookings.builders import create_booking
+from tests.bookings.database import set_status
 from tests.catalogue.builders import create_past_seminar
 from tests.notifications.builders import (
     clear_announcements,
     list_notification_kinds,
     list_queued_mail_kinds,
     move_seminar,
-    set_status,
 )
 
 

@@ -4,13 +4,13 @@ import pytest
 
 from tests.accounts.builders import create_user
 from tests.bookings.builders import create_booking
+from tests.bookings.database import set_status
 from tests.catalogue.builders import create_hotel, create_past_seminar, create_seminar
 from tests.notifications.builders import (
     clear_announcements,
     list_notification_kinds,
     list_queued_mail_kinds,
     move_seminar,
-    set_status,
 )
 
 

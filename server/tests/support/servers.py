@@ -2,9 +2,10 @@ import asyncio
 import socket
 from contextlib import asynccontextmanager
 
+import httpx
 import uvicorn
 
-from tests.support.waiting import wait_until
+from tests.support.waiting import WAIT_TIMEOUT_SECONDS, wait_until
 
 
 @asynccontextmanager
@@ -19,3 +20,8 @@ async def serve_app(app):
         finally:
             server.should_exit = True
             await task
+
+
+def create_http_client(base_url):
+    """httpx's default timeout is too short for a slow machine, and a proxy must not apply."""
+    return httpx.AsyncClient(base_url=base_url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False)

@@ -1,3 +1,0 @@
-from tests.mail.fixtures import smtp_server
-
-__all__ = ["smtp_server"]
