@@ -20,6 +20,7 @@ def start_development_server(
         bool, typer.Option(help="Confirm new pending bookings after a few seconds.")
     ] = True,
     reset: Annotated[bool, typer.Option("--reset", help="Drop the database first.")] = False,
+    log_level: Annotated[str, typer.Option(help="The lowest level that Uvicorn logs.")] = "info",
 ) -> None:
     """Run the API on DATABASE_URL (default postgresql:///gremio_dev), without Redis or SMTP."""
     public_host = "127.0.0.1" if host == "0.0.0.0" else host
@@ -34,7 +35,7 @@ def start_development_server(
     if seed:
         asyncio.run(seed_if_empty(settings))
     app = create_dev_app(settings=settings, auto_confirm=auto_confirm)
-    uvicorn.run(app, host=host, port=port, timeout_graceful_shutdown=1)
+    uvicorn.run(app, host=host, port=port, log_level=log_level, timeout_graceful_shutdown=1)
 
 
 typer.run(start_development_server)
