@@ -7,7 +7,7 @@ import { useTheme } from '../../src/themes/theme';
 import { layOutMap } from './map-layout';
 import type { MapSize } from './map-layout';
 
-const MAP_COLORS = {
+const mapColors = {
   light: { sea: '#DFEBF3', land: '#EEF0EE', germany: '#FFF', line: '#CFD5D0' },
   dark: {
     sea: '#0A141B',
@@ -39,7 +39,7 @@ export function BrowserVenueMap(props: VenueMapProps) {
 
 function MapLayers({ size, ...props }: VenueMapProps & { size: MapSize }) {
   const { colors, isDark } = useTheme();
-  const { sea, land, germany, line } = MAP_COLORS[isDark ? 'dark' : 'light'];
+  const { sea, land, germany, line } = mapColors[isDark ? 'dark' : 'light'];
   const layout = layOutMap(props, size);
 
   return (

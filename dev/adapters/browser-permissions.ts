@@ -7,7 +7,7 @@ import { createElement } from './system-ui';
 
 type SimulatedPermission = PermissionName | 'calendar';
 
-const SIMULATED_PERMISSIONS: SimulatedPermission[] = [
+const simulatedPermissions: SimulatedPermission[] = [
   'camera',
   'location',
   'notifications',
@@ -56,7 +56,7 @@ function showSettingsDialog(): void {
       'form',
       { method: 'dialog' },
       createElement('strong', {}, 'System settings'),
-      ...SIMULATED_PERMISSIONS.map(createPermissionSwitch),
+      ...simulatedPermissions.map(createPermissionSwitch),
       createElement('button', {}, 'Back to Gremio'),
     ),
   );

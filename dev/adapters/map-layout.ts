@@ -13,7 +13,7 @@ const FRAME_MARGIN = 16;
 const SEPARATION_ROUND_COUNT = 30;
 // ISO 3166-1 numeric codes.
 const GERMANY_ID = '276';
-const NEIGHBOUR_IDS = [
+const neighbourIds = [
   ...['040', '056', '203', '208', '250', '442', '528', '616', '756'],
   ...['191', '348', '380', '438', '703', '705', '752', '826'],
 ];
@@ -94,7 +94,7 @@ export function layOutMap(content: MapContent, size: MapSize) {
 
   return {
     germanyPath: toPath(getCountries([GERMANY_ID])) ?? '',
-    neighboursPath: toPath(getCountries(NEIGHBOUR_IDS)) ?? '',
+    neighboursPath: toPath(getCountries(neighbourIds)) ?? '',
     circlePath: (circleShape && toPath(circleShape)) ?? '',
     // A focused pin outside the frame would scroll the whole map.
     pins: pins.filter(

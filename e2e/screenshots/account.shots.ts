@@ -60,7 +60,7 @@ test('profile', async ({
 }) => {
   const account = await createAccount();
   await app.signIn(account);
-  await expect(page.getByText(t('auth.signedIn'))).toBeHidden();
+
   await openProfile(page, t);
   await captureScreen('profile', { height: 2150 });
 
@@ -78,7 +78,7 @@ test('profile', async ({
   await getButton(page, t('common.back')).click();
   await context.setOffline(true);
   await getField(page, t('auth.firstName')).fill('Mira');
-  await getButton(page, t('profile.save')).click();
+  await getButton(page, t('common.save')).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await page
     .getByText(t('errors.offline'), { exact: true })

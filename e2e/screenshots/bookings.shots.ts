@@ -142,6 +142,8 @@ test('sheets', async ({
   await page
     .getByLabel(t('bookings.sheet.note'))
     .fill('Step-free room, please');
+  // The height that a keyboard leaves.
+  await captureScreen('sheet-keyboard', { height: 380 });
   await getButton(page, t('common.close')).click();
   await captureScreen('sheet-discard');
 

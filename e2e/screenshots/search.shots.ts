@@ -1,8 +1,12 @@
 import { expect, test } from '../support/screenshot-fixtures';
 import { SearchDriver } from '../support/search';
 
+const unavailableResponse = {
+  status: 503,
+  json: { code: 'service_unavailable' },
+};
 const SEARCH_URL = /\/seminars(\?|$)/;
-const ANY_CARD_TEXT = / · \d/;
+const ANY_CARD_TEXT = / ·\s\d/;
 
 test('results and filters', async ({ page, app, t, captureScreen }) => {
   const search = new SearchDriver(page, t);
@@ -46,21 +50,45 @@ test('loading', async ({ page, app, captureScreen }) => {
   await captureScreen('loading');
 });
 
+test('previous results', async ({ page, app, t, captureScreen }) => {
+  await app.launch();
+  await expect(page.getByText(ANY_CARD_TEXT).first()).toBeVisible();
+  await page.route(SEARCH_URL, () => {});
+  await page.getByRole('radio', { name: t('common.formats.online') }).click();
+  await expect(page.getByText(t('search.searching'))).toBeVisible();
+  await captureScreen('previous-results');
+});
+
+test('empty catalogue', async ({ page, app, t, captureScreen }) => {
+  await page.route(SEARCH_URL, route =>
+    route.fulfill({ json: { items: [], totalCount: 0, nextCursor: null } }),
+  );
+  await page.route('**/topics', route => route.fulfill(unavailableResponse));
+  await app.launch();
+  await expect(
+    page.getByText(t('search.emptyCatalogue.message')),
+  ).toBeVisible();
+  await captureScreen('empty-catalogue');
+
+  await new SearchDriver(page, t).openFilter('topic');
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen('topic-sheet-error');
+});
+
 test('failures', async ({ page, app, t, captureScreen }) => {
-  const failure = { status: 503, json: { code: 'service_unavailable' } };
   // One card per page keeps the end of the list in view.
   await page.route(SEARCH_URL, async route => {
     const json = await (await route.fetch()).json();
     await route.fulfill({ json: { ...json, items: json.items.slice(0, 1) } });
   });
-  await page.route(/cursor=/, route => route.fulfill(failure));
+  await page.route(/cursor=/, route => route.fulfill(unavailableResponse));
   await app.launch();
   await expect(
     page.getByText(t('errors.codes.service_unavailable')),
   ).toBeVisible();
   await captureScreen('next-page-error');
 
-  await page.route(SEARCH_URL, route => route.fulfill(failure));
+  await page.route(SEARCH_URL, route => route.fulfill(unavailableResponse));
   await page.getByRole('radio', { name: t('common.formats.online') }).click();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen('error');

@@ -28,7 +28,7 @@ test('signed out', async ({
     localStorage.setItem('preview.permission.calendar', 'denied'),
   );
   await getButton(page, t('seminar.calendar.add')).click();
-  await captureScreen('calendar-denied');
+  await captureScreen('calendar-denied', { showsToast: true });
 
   const onlineSeminar = await createSeminar({
     title: LONG_TITLE,

@@ -8,10 +8,17 @@ import { outputDirectory, selectedVariants } from './screenshot-variants';
 // A spinner or skeleton never stops, so the wait for a still image is bounded.
 const MAX_SCREENSHOT_ATTEMPTS = 5;
 
-/** Saves the current state in each selected variant. `height` shows more of a long screen. */
+interface CaptureOptions {
+  /** Shows more of a long screen. */
+  height?: number;
+  /** Otherwise a toast from an earlier step has to disappear first. */
+  showsToast?: boolean;
+}
+
+/** Saves the current state in each selected variant. */
 type CaptureScreen = (
   stateName: string,
-  options?: { height?: number },
+  options?: CaptureOptions,
 ) => Promise<void>;
 
 async function saveStableScreenshot(page: Page, filePath: string) {
@@ -53,12 +60,18 @@ export const test = base.extend<{ captureScreen: CaptureScreen }>({
       variant => variant.language === language,
     );
 
-    await provide(async (stateName, options) => {
+    await provide(async (stateName, { height, showsToast } = {}) => {
+      if (!showsToast) {
+        await expect(page.getByRole('status')).toBeHidden();
+      }
       // A phone has no pointer that could hover.
       await page.mouse.move(0, 0);
       for (const { name, colorScheme, viewport } of variants) {
         await page.emulateMedia({ colorScheme });
-        await page.setViewportSize({ ...viewport, ...options });
+        await page.setViewportSize({
+          ...viewport,
+          height: height ?? viewport.height,
+        });
 
         const filePath = path.join(
           outputDirectory,

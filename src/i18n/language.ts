@@ -2,7 +2,7 @@ export const languages = ['de', 'en'] as const;
 
 export type Language = (typeof languages)[number];
 
-export function isLanguage(code: string): code is Language {
+function isLanguage(code: string): code is Language {
   return languages.some(language => language === code);
 }
 

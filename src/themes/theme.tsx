@@ -5,7 +5,7 @@ import { type Colors, darkColors, lightColors } from './colors';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

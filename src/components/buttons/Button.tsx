@@ -44,6 +44,8 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Replaces the green of a `link` on a tinted background. */
+  linkColor?: ColorName;
   icon?: IconGlyph;
   /** Uses the height of a touch target, for cards and rows. */
   isCompact?: boolean;
@@ -59,6 +61,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
+  linkColor,
   icon,
   isCompact = false,
   isDisabled = false,
@@ -68,10 +71,11 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const {
-    label: labelColor,
+    label: variantColor,
     background,
     border,
   } = getButtonColors(variant, isDisabled);
+  const labelColor = linkColor ?? variantColor;
 
   return (
     <Touchable

@@ -10,7 +10,10 @@ import {
   availabilityTones,
   getAvailability,
 } from '../../services/catalogue/availability';
-import { formatLocationAndDates } from '../../services/catalogue/seminar-texts';
+import {
+  formatDates,
+  formatLocation,
+} from '../../services/catalogue/seminar-texts';
 import { spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme';
 import { type Tone, toneAccents } from '../../themes/tones';
@@ -35,10 +38,6 @@ interface SeminarCardProps {
   /** A row of actions below the card's content. */
   footer?: ReactNode;
   isGreyedOut?: boolean;
-}
-
-function keepDayWithMonth(text: string): string {
-  return text.replace(/(\d\.?) (?=[A-Z])/g, '$1\u00a0');
 }
 
 export function SeminarCard({
@@ -81,7 +80,7 @@ export function SeminarCard({
           <Text
             variant="cardTitle"
             color={titleColor}
-            numberOfLines={4}
+
             style={Boolean(accessory) && styles.titleBesideAccessory}
           >
             {seminar.title}
@@ -94,13 +93,16 @@ export function SeminarCard({
                 size={14}
               />
             </View>
-            <Text
-              variant="caption"
-              color="textSecondary"
-              style={styles.locationText}
-            >
-              {keepDayWithMonth(formatLocationAndDates(seminar, language, t))}
-            </Text>
+            {/* Two texts, so that the dates move to the next line as a whole. */}
+            <View style={styles.locationTexts}>
+              <Text
+                variant="caption"
+                color="textSecondary"
+              >{`${formatLocation(seminar, t)} ·\u00a0`}</Text>
+              <Text variant="caption" color="textSecondary">
+                {formatDates(seminar, language, t)}
+              </Text>
+            </View>
           </View>
           <ChipRow>
             {chips ?? (
@@ -139,7 +141,7 @@ const useStyles = createThemedStyles(colors => ({
   titleBesideAccessory: { paddingEnd: spacing.xl },
   location: { flexDirection: 'row', gap: spacing.xs },
   locationIcon: { paddingTop: 2 },
-  locationText: { flex: 1 },
+  locationTexts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   accessory: { position: 'absolute', top: 2, end: 0 },
   footer: {
     flexDirection: 'row',

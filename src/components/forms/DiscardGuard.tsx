@@ -38,10 +38,10 @@ export function DiscardGuard({ onBack }: DiscardGuardProps) {
   return (
     <ConfirmationSheet
       isVisible={blockedAction !== undefined && !isConfirmed}
-      title={t('profile.discard.title')}
-      message={t('profile.discard.message')}
-      confirmLabel={t('profile.discard.confirm')}
-      dismissLabel={t('profile.discard.dismiss')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      dismissLabel={t('common.discard.dismiss')}
       onConfirm={() => setIsConfirmed(true)}
       onDismiss={() => setBlockedAction(undefined)}
       // Removing a screen that still presents a modal leaves the modal behind on iOS.

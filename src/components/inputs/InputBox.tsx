@@ -95,5 +95,10 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, maxHeight: 200, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 92,
+    maxHeight: 200,
+    paddingEnd: spacing.lg - BORDER_WIDTH,
+    textAlignVertical: 'top',
+  },
 }));

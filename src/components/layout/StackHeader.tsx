@@ -12,12 +12,10 @@ interface StackHeaderProps {
   title: string;
   /** Up to two `IconButton`s. */
   actions?: ReactNode;
-  /** Replaces going back, for a screen with steps of its own. */
-  onBack?: () => void;
 }
 
 /** The back button and centred title of a screen above the tabs. */
-export function StackHeader({ title, actions, onBack }: StackHeaderProps) {
+export function StackHeader({ title, actions }: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -27,7 +25,7 @@ export function StackHeader({ title, actions, onBack }: StackHeaderProps) {
         <IconButton
           icon={ChevronLeft}
           accessibilityLabel={t('common.back')}
-          onPress={onBack ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
       </View>
       <Text

@@ -1,10 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
+  Platform,
   Pressable,
-  ScrollView,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
@@ -14,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, screenMargin, spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
+import { FieldScrollView } from '../layout/FieldScrollView';
 import { Text } from '../text/Text';
 
 interface BottomSheetProps {
@@ -21,7 +24,7 @@ interface BottomSheetProps {
   title: string;
   /** Called for the close button, the backdrop and Android's back button. */
   onClose: () => void;
-  /** Called after the closing animation. iOS cannot present another modal before then. */
+  /** Called once the sheet is gone. iOS can present nothing else before then. */
   onHidden?: () => void;
   /** Keeps the sheet from shrinking while its list is being filtered. */
   isFullHeight?: boolean;
@@ -31,7 +34,6 @@ interface BottomSheetProps {
   children: ReactNode;
   /** Stays in view below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The only importer of react-native-modal, which needs replacing at React Native 0.87. */
@@ -44,16 +46,22 @@ export function BottomSheet({
   header,
   children,
   footer,
-  scrollViewRef,
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const bottomPadding = Math.max(bottom, spacing.lg);
   const animationDuration = useReducedMotion() ? 1 : 220;
+  // A modal would cover a screen that a link or an expired session opens above its own.
+  const isFocused = useIsFocused();
+  // On iOS, `onModalHide` precedes the dismissal of the modal's view controller.
+  const hideProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden };
 
   return (
     <Modal
-      isVisible={isVisible}
+      {...hideProps}
+      isVisible={isVisible && isFocused}
       aria-label={title}
       customBackdrop={
         <Pressable
@@ -64,7 +72,7 @@ export function BottomSheet({
         />
       }
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalWillShow={Keyboard.dismiss}
       animationInTiming={animationDuration}
       animationOutTiming={animationDuration}
       backdropTransitionOutTiming={1}
@@ -73,6 +81,9 @@ export function BottomSheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar, so the sheet's inset may slide behind it.
+        keyboardVerticalOffset={spacing.lg - bottomPadding}
+
         style={[styles.keyboardArea, { paddingTop: top + spacing.xl }]}
       >
         <View
@@ -80,7 +91,7 @@ export function BottomSheet({
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,
-            { paddingBottom: Math.max(bottom, spacing.lg) },
+            { paddingBottom: bottomPadding },
           ]}
         >
           <View style={styles.titleBar}>
@@ -99,13 +110,9 @@ export function BottomSheet({
             />
           </View>
           {header && <View style={styles.header}>{header}</View>}
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FieldScrollView contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FieldScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 /**
@@ -8,11 +8,9 @@ import { useState } from 'react';
 export function useSheetPresence(onClosed: () => void) {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(true);
-  // A modal would cover a screen that a link or an expired session opens above its own.
-  const isFocused = useIsFocused();
 
   return {
-    isVisible: isOpen && isFocused,
+    isVisible: isOpen,
     close() {
       setIsOpen(false);
       // The sheet is already hidden, so `onHidden` will not follow.

@@ -14,7 +14,7 @@ export interface BannerProps {
   message: string;
   /** A short addition at the end, such as the time of cached data. */
   detail?: string;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isLoading' | 'isDisabled'>;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isLoading'>;
   /** Adds the screen margin, for a banner outside padded content. */
   isInset?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -57,7 +57,13 @@ export function Banner({
         ) : null}
       </View>
       {action && (
-        <Button {...action} variant="link" isCompact style={styles.action} />
+        <Button
+          {...action}
+          variant="link"
+          linkColor={tone === 'neutral' ? undefined : foreground}
+          isCompact
+          style={styles.action}
+        />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,7 @@ export function BookingSegments({
   const [optionsBookingId, setOptionsBookingId] = useState<string>();
   useSeminarSubscription(bookings.filter(isActive).map(row => row.seminar.id));
   useStatusAnnouncements(bookings);
+  useScrollToTop(listRef);
 
   const segment = selection?.segment ?? initialSegment;
   const rows = listSegmentBookings(bookings, segment);

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/states/Banner';
+import { SectionNotice } from '../../components/states/SectionNotice';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { Text } from '../../components/text/Text';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -11,19 +11,14 @@ import { useGetProviderQuery } from '../../services/api/catalogue-api';
 export function CancellationTerms() {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { data: provider, error, isFetching, refetch } = useGetProviderQuery();
+  const { data: provider, ...query } = useGetProviderQuery();
 
-  if (!provider && error) {
+  if (!provider && query.error) {
     return (
-      <Banner
-        tone="warning"
+      <SectionNotice
         icon={CircleAlert}
         message={t('bookings.terms.unavailable')}
-        action={{
-          label: t('common.retry'),
-          onPress: refetch,
-          isLoading: isFetching,
-        }}
+        failedQuery={query}
       />
     );
   }

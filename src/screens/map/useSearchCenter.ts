@@ -9,7 +9,7 @@ import {
   type PostcodeLocation,
 } from '../../services/geo/postcodes';
 
-export type CenterProblem =
+type CenterProblem =
   | 'incompletePostcode'
   | 'unknownPostcode'
   | 'permissionDenied'

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/cards/RowGroup';
 import { Section } from '../../components/layout/Section';
+import { SectionNotice } from '../../components/states/SectionNotice';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { useGetMediaQuery } from '../../services/api/attendance-api';
 import { getErrorText } from '../../services/api/error-text';
 import type { SeminarSummary } from '../../services/api/types';
 import { radii } from '../../themes/metrics';
-import { SectionNotice } from '../seminar/sections/SectionNotice';
 import { FlipchartRow } from './FlipchartRow';
 import { PhotoGrid } from './PhotoGrid';
 

@@ -12,7 +12,7 @@ import { radii, spacing } from '../../themes/metrics';
 import { createThemedStyles } from '../../themes/theme';
 
 // A seminar can have hundreds of photos; the viewer pages through all of them.
-const maxThumbnailCount = 12;
+const MAX_THUMBNAIL_COUNT = 12;
 
 interface PhotoGridProps {
   seminarId: string;
@@ -25,11 +25,11 @@ export function PhotoGrid({ seminarId, photos, fetchedAt }: PhotoGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const hiddenCount = photos.length - maxThumbnailCount;
+  const hiddenCount = photos.length - MAX_THUMBNAIL_COUNT;
 
   return (
     <View style={styles.grid}>
-      {photos.slice(0, maxThumbnailCount).map((photo, index) => (
+      {photos.slice(0, MAX_THUMBNAIL_COUNT).map((photo, index) => (
         <View key={photo.id} style={styles.cell}>
           <Touchable
             aria-label={t('media.photo', {
@@ -48,7 +48,7 @@ export function PhotoGrid({ seminarId, photos, fetchedAt }: PhotoGridProps) {
               url={photo.thumbUrl ?? photo.url}
               fetchedAt={fetchedAt}
             />
-            {hiddenCount > 0 && index === maxThumbnailCount - 1 && (
+            {hiddenCount > 0 && index === MAX_THUMBNAIL_COUNT - 1 && (
               <View style={styles.badge}>
                 <Text variant="buttonCompact">{`+${hiddenCount}`}</Text>
               </View>

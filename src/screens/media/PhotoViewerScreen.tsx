@@ -7,11 +7,10 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useGetMediaQuery } from '../../services/api/attendance-api';
-import { getErrorText } from '../../services/api/error-text';
 import { ThemeProvider } from '../../themes/theme';
 import { PhotoPager } from './PhotoPager';
 
@@ -20,7 +19,7 @@ export function PhotoViewerScreen({ route }: StackScreenProps<'PhotoViewer'>) {
   const isFocused = useIsFocused();
   const { seminarId, mediaId } = route.params;
   // The refetch on mount renews signed URLs that expired while the page was open.
-  const { currentData, error, refetch } = useGetMediaQuery(seminarId);
+  const { currentData, ...query } = useGetMediaQuery(seminarId);
   const photos = currentData?.filter(({ kind }) => kind === 'photo');
 
   if (photos?.length) {
@@ -31,7 +30,7 @@ export function PhotoViewerScreen({ route }: StackScreenProps<'PhotoViewer'>) {
           <PhotoPager
             photos={photos}
             initialId={mediaId}
-            onRenewUrls={refetch}
+            onRenewUrls={query.refetch}
           />
         </Screen>
       </ThemeProvider>
@@ -48,12 +47,15 @@ export function PhotoViewerScreen({ route }: StackScreenProps<'PhotoViewer'>) {
         />
       );
     }
-    return error ? (
-      <ErrorState message={getErrorText(error, t)} onRetry={refetch} />
-    ) : (
-      <Skeleton>
-        <SkeletonBlock height={280} />
-      </Skeleton>
+    return (
+      <QueryPlaceholder
+        query={query}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={280} />
+          </Skeleton>
+        }
+      />
     );
   }
 

@@ -13,10 +13,10 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const defaultZoomScale = 2.5;
-const maxZoomScale = 5;
+const DEFAULT_ZOOM_SCALE = 2.5;
+const MAX_ZOOM_SCALE = 5;
 // A pinch that ends below this scale returns to the whole photo.
-const minZoomScale = 1.1;
+const MIN_ZOOM_SCALE = 1.1;
 
 export interface Size {
   width: number;
@@ -50,15 +50,15 @@ export function usePhotoZoom({
       scale.set(withTiming(1));
       offsetX.set(withTiming(0));
       offsetY.set(withTiming(0));
-    } else if (scale.get() < minZoomScale) {
-      scale.set(withTiming(defaultZoomScale));
+    } else if (scale.get() < MIN_ZOOM_SCALE) {
+      scale.set(withTiming(DEFAULT_ZOOM_SCALE));
     }
   }, [isZoomed, scale, offsetX, offsetY]);
 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
-      const newScale = clamp(scale.get() * scaleChange, 1, maxZoomScale);
+      const newScale = clamp(scale.get() * scaleChange, 1, MAX_ZOOM_SCALE);
       const growth = newScale / scale.get() - 1;
       // The point between the fingers stays where it is.
       offsetX.set(x => x + (x - (focalX - width / 2)) * growth);
@@ -67,7 +67,7 @@ export function usePhotoZoom({
     },
     onDeactivate: () => {
       'worklet';
-      const staysZoomed = scale.get() >= minZoomScale;
+      const staysZoomed = scale.get() >= MIN_ZOOM_SCALE;
       if (!staysZoomed) {
         scale.set(withTiming(1));
       }
@@ -90,8 +90,8 @@ export function usePhotoZoom({
     onActivate: ({ x, y }) => {
       'worklet';
       if (!isZoomed) {
-        offsetX.set(withTiming((width / 2 - x) * (defaultZoomScale - 1)));
-        offsetY.set(withTiming((height / 2 - y) * (defaultZoomScale - 1)));
+        offsetX.set(withTiming((width / 2 - x) * (DEFAULT_ZOOM_SCALE - 1)));
+        offsetY.set(withTiming((height / 2 - y) * (DEFAULT_ZOOM_SCALE - 1)));
       }
       scheduleOnRN(onZoomChange, !isZoomed);
     },

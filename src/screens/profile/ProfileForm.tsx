@@ -92,7 +92,7 @@ function SaveBar() {
 
   return (
     <SubmitBar
-      label={t('profile.save')}
+      label={t('common.save')}
       isDisabled={pristine}
       onSucceeded={closeScreen}
       reportsFieldErrors

@@ -43,7 +43,7 @@ export function SearchScreen() {
         keyExtractor={seminar => seminar.id}
         renderItem={({ item }) => (
           <View
-            aria-busy={isOutdated}
+            aria-disabled={isOutdated}
             style={[styles.row, isOutdated && styles.outdated]}
           >
             <WatchableSeminarCard seminar={item} />
@@ -72,5 +72,6 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: screenMargin, paddingBottom: spacing.md },
-  outdated: { opacity: 0.4 },
+  // A press could land on the card that replaces this one.
+  outdated: { opacity: 0.4, pointerEvents: 'none' },
 });

@@ -5,13 +5,12 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { useSeminar } from '../../hooks/useSeminar';
 import type { StackScreenProps } from '../../navigation/routes';
 import { isApiError } from '../../services/api/api-error';
-import { getErrorText } from '../../services/api/error-text';
 import { SeminarPage } from './SeminarPage';
-import { FactsSkeleton, ProgrammeSkeleton } from './SeminarSkeletons';
+import { SeminarSkeleton } from './SeminarSkeletons';
 
 export function SeminarDetailScreen({
   navigation,
@@ -44,18 +43,7 @@ export function SeminarDetailScreen({
         />
       );
     }
-    return error ? (
-      <ErrorState
-        message={getErrorText(error, t)}
-        onRetry={query.refetch}
-        isRetrying={query.isFetching}
-      />
-    ) : (
-      <>
-        <FactsSkeleton />
-        <ProgrammeSkeleton />
-      </>
-    );
+    return <QueryPlaceholder query={query} skeleton={<SeminarSkeleton />} />;
   }
 
   return (

@@ -9,14 +9,13 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Banner } from '../../components/states/Banner';
-import { ErrorState } from '../../components/states/ErrorState';
 import { OfflineBanner } from '../../components/states/OfflineBanner';
+import { QueryPlaceholder } from '../../components/states/QueryPlaceholder';
 import { useMyBookings } from '../../hooks/useAccountQueries';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { useSeminar } from '../../hooks/useSeminar';
 import { useAppDispatch } from '../../redux/hooks';
 import { api } from '../../services/api/api';
-import { getErrorText } from '../../services/api/error-text';
 import type { SeminarSummary } from '../../services/api/types';
 import { findSeminarBooking } from '../../services/bookings/booking-rules';
 import { formatStatusHint } from '../../services/bookings/booking-texts';
@@ -46,7 +45,7 @@ export function SeminarPage({ seminar, query }: SeminarPageProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { bookings } = useMyBookings();
   useStatusAnnouncements(bookings);
-  const { detail, error } = query;
+  const { detail } = query;
   const listedBooking = findSeminarBooking(bookings ?? [], seminar.id);
   const booking = listedBooking && { ...listedBooking, seminar };
   const currentBooking = booking?.status === 'cancelled' ? undefined : booking;
@@ -96,19 +95,16 @@ export function SeminarPage({ seminar, query }: SeminarPageProps) {
           />
         )}
         {currentBooking && <BookingSections booking={currentBooking} />}
-        {detail && (
+        {detail ? (
           <DetailSections
             seminar={{ ...detail, ...seminar }}
             hasBooking={currentBooking !== undefined}
           />
-        )}
-        {!detail && !error && <ProgrammeSkeleton />}
-        {!detail && error && (
-          <ErrorState
+        ) : (
+          <QueryPlaceholder
             isCompact
-            message={getErrorText(error, t)}
-            onRetry={query.refetch}
-            isRetrying={query.isFetching}
+            query={query}
+            skeleton={<ProgrammeSkeleton />}
           />
         )}
       </ScreenScrollView>

@@ -1,24 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { RowsSkeleton } from '../../components/states/RowsSkeleton';
 import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
 import { spacing } from '../../themes/metrics';
 
-export function FactsSkeleton() {
+export function SeminarSkeleton() {
   return (
-    <Skeleton>
-      <SkeletonBlock width={160} height={24} radius={12} />
-      <SkeletonBlock width="90%" height={24} />
-      <SkeletonBlock width="50%" height={24} />
-      {[0, 1, 2].map(index => (
-        <View key={index} style={styles.fact}>
-          <SkeletonBlock width={40} height={40} radius={20} />
-          <View style={styles.factTexts}>
-            <SkeletonBlock width="65%" height={14} />
-            <SkeletonBlock width="45%" height={12} />
-          </View>
-        </View>
-      ))}
-    </Skeleton>
+    <>
+      <Skeleton>
+        <SkeletonBlock width={160} height={24} radius={12} />
+        <SkeletonBlock width="90%" height={24} />
+        <SkeletonBlock width="50%" height={24} />
+      </Skeleton>
+      <RowsSkeleton rowCount={3} />
+      <ProgrammeSkeleton />
+    </>
   );
 }
 
@@ -34,7 +30,5 @@ export function ProgrammeSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  factTexts: { flex: 1, gap: spacing.sm },
   programme: { paddingTop: spacing.sm },
 });

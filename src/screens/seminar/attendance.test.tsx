@@ -90,7 +90,7 @@ describe('calendar', () => {
     services.calendar.addEvent.mockResolvedValue('denied');
 
     await pressControl('Add to calendar');
-    await pressControl('Settings');
+    await pressControl('Open settings');
 
     expect(services.permissions.openSettings).toHaveBeenCalled();
   });

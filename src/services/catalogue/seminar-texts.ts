@@ -28,15 +28,24 @@ export function labelTimeZone(
     : text;
 }
 
-/** Formats as "Hamburg · 25–29 Jan", or as "Online · 16 Feb, 09:00" for a single day. */
-export function formatLocationAndDates(
+/** Formats as "25–29 Jan", or as "16 Feb, 09:00" for a single day. */
+export function formatDates(
   seminar: SeminarSchedule,
   language: Language,
   t: TFunction,
 ): string {
   const { startAt, endAt } = seminar;
-  const text = `${formatLocation(seminar, t)} · ${formatShortDateRange(seminar, language)}`;
+  const text = formatShortDateRange(seminar, language);
   return toBerlinDate(startAt) === toBerlinDate(endAt)
     ? labelTimeZone(`${text}, ${formatTime(startAt)}`, startAt, t)
     : text;
+}
+
+/** Formats as "Hamburg · 25–29 Jan". */
+export function formatLocationAndDates(
+  seminar: SeminarSchedule,
+  language: Language,
+  t: TFunction,
+): string {
+  return `${formatLocation(seminar, t)} · ${formatDates(seminar, language, t)}`;
 }

@@ -26,7 +26,7 @@ export function useAddToCalendar(source: CalendarSource) {
       showToast({
         message: t('seminar.calendar.denied'),
         action: {
-          label: t('seminar.calendar.settings'),
+          label: t('common.openSettings'),
           onPress: () => permissions.openSettings(),
         },
       });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../components/cards/RowGroup';
 import { FormSwitchRow } from '../../../components/forms/FormSwitchRow';
-import { FormTextField } from '../../../components/forms/FormTextField';
+import { FormTextArea } from '../../../components/forms/FormTextArea';
 import fieldRules from '../../../services/api/generated/field-rules.json';
 import type { SeminarSummary } from '../../../services/api/types';
 
@@ -30,13 +30,11 @@ export function AnswerFields({ seminar }: { seminar: SeminarSummary }) {
           />
         </RowGroup>
       )}
-      <FormTextField
+      <FormTextArea
         name="note"
         label={t('bookings.sheet.note')}
         placeholder={t('bookings.sheet.notePlaceholder')}
         characterLimit={fieldRules.BookingCreate.note.maxLength}
-        showsErrorWhileTyping
-        multiline
       />
     </>
   );

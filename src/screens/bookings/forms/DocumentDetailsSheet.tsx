@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ApiForm } from '../../../components/forms/ApiForm';
-import { FormTextField } from '../../../components/forms/FormTextField';
+import { FormTextArea } from '../../../components/forms/FormTextArea';
 import { Text } from '../../../components/text/Text';
 import fieldRules from '../../../services/api/generated/field-rules.json';
 import type { Booking } from '../../../services/api/types';
@@ -42,13 +42,11 @@ export function DocumentDetailsSheet({
         {asksMeetingDate && (
           <MeetingDateField seminarStartAt={booking.seminar.startAt} />
         )}
-        <FormTextField
+        <FormTextArea
           name="necessityReason"
           label={t('bookings.documents.details.necessityReason')}
           placeholder={t('bookings.documents.details.necessityPlaceholder')}
           characterLimit={fieldRules.BookingUpdate.necessityReason.maxLength}
-          showsErrorWhileTyping
-          multiline
         />
       </FormSheet>
     </ApiForm>

@@ -1,13 +1,6 @@
-import {
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useFormState } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
 
 import { Button } from '../../../components/buttons/Button';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
@@ -23,7 +16,6 @@ interface FormSheetProps {
   /** Defaults to "Save". */
   submitLabel?: string;
   onClosed: () => void;
-  /** Ends with the form's only text field, which stays in view above the keyboard. */
   children: ReactNode;
 }
 
@@ -37,12 +29,12 @@ export function FormSheet({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const form = useForm();
-  const scrollViewRef = useRef<ScrollView>(null);
+
   const { values, initialValues, submitting, submitError, submitSucceeded } =
     useFormState();
   const { close, ...presenceProps } = useSheetPresence(onClosed);
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
-  useAnnouncement(isAskingToDiscard ? t('profile.discard.title') : undefined);
+  useAnnouncement(isAskingToDiscard ? t('common.discard.title') : undefined);
   const closeAfterSubmit = useEffectEvent(close);
 
   useEffect(() => {
@@ -58,13 +50,6 @@ export function FormSheet({
     );
     return () => unregisterFunctions.forEach(unregister => unregister());
   }, [form]);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollViewRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   function handleCloseRequest() {
     // The outcome of a running request would otherwise go unreported.
@@ -88,24 +73,24 @@ export function FormSheet({
     return (
       <BottomSheet
         {...presenceProps}
-        title={t('profile.discard.title')}
+        title={t('common.discard.title')}
         onClose={keepEditing}
         footer={
           <>
             <Button
               variant="danger"
-              label={t('profile.discard.confirm')}
+              label={t('common.discard.confirm')}
               onPress={close}
             />
             <Button
               variant="muted"
-              label={t('profile.discard.dismiss')}
+              label={t('common.discard.dismiss')}
               onPress={keepEditing}
             />
           </>
         }
       >
-        <Text color="textSecondary">{t('profile.discard.message')}</Text>
+        <Text color="textSecondary">{t('common.discard.message')}</Text>
       </BottomSheet>
     );
   }
@@ -113,14 +98,14 @@ export function FormSheet({
     <BottomSheet
       {...presenceProps}
       title={title}
-      scrollViewRef={scrollViewRef}
+
       onClose={handleCloseRequest}
       footer={
         <>
           <OfflineBanner />
           <ErrorBanner message={isOffline ? undefined : submitError} />
           <Button
-            label={submitLabel ?? t('bookings.form.save')}
+            label={submitLabel ?? t('common.save')}
             isDisabled={isOffline}
             isLoading={submitting || submitSucceeded}
             onPress={form.submit}

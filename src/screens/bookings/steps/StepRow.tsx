@@ -8,8 +8,8 @@ import { Text } from '../../../components/text/Text';
 import { radii, sizes, spacing } from '../../../themes/metrics';
 import { createThemedStyles } from '../../../themes/theme';
 
-const markerDiameter = 24;
-const markerMargin = (sizes.touchTarget - markerDiameter) / 2;
+const MARKER_DIAMETER = 24;
+const MARKER_MARGIN = (sizes.touchTarget - MARKER_DIAMETER) / 2;
 
 interface StepRowProps {
   title: string;
@@ -94,16 +94,16 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 2 },
   connector: {
     position: 'absolute',
-    top: markerMargin + markerDiameter,
-    bottom: -markerMargin,
+    top: MARKER_MARGIN + MARKER_DIAMETER,
+    bottom: -MARKER_MARGIN,
     start: sizes.touchTarget / 2 - 1,
     width: 2,
     backgroundColor: colors.border,
   },
-  markerArea: { padding: markerMargin, borderRadius: radii.pill },
+  markerArea: { padding: MARKER_MARGIN, borderRadius: radii.pill },
   marker: {
-    width: markerDiameter,
-    height: markerDiameter,
+    width: MARKER_DIAMETER,
+    height: MARKER_DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
@@ -112,5 +112,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   checkboxMarker: { borderColor: colors.controlBorder },
   doneMarker: { borderColor: colors.primary, backgroundColor: colors.primary },
-  texts: { flex: 1, paddingTop: markerMargin, paddingBottom: spacing.sm },
+  texts: { flex: 1, paddingTop: MARKER_MARGIN, paddingBottom: spacing.sm },
 }));

@@ -19,7 +19,7 @@ import { createThemedStyles } from '../../../themes/theme';
 import { toBerlinDate } from '../../../utils/berlin-time';
 import { formatDate } from '../../../utils/date-format';
 
-const BOUND_NAMES = ['from', 'to'] as const;
+const boundNames = ['from', 'to'] as const;
 
 interface DateBoundFieldsProps {
   range: DateRange | null;
@@ -45,7 +45,7 @@ export function DateBoundFields({ range, onChange }: DateBoundFieldsProps) {
   return (
     <>
       <View style={styles.fields}>
-        {BOUND_NAMES.map(bound => {
+        {boundNames.map(bound => {
           const date = bounds[bound];
           const name = t(`search.dates.${bound}`);
           const value = date

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 interface FilterTexts {
   name: string;
@@ -16,7 +15,7 @@ export function useFilterSheet({ name, value, anyValue }: FilterTexts) {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
 
-  // A sheet would cover the screen that a link or a notification opens.
+  // The sheet must not return after the screen that a link or a notification has opened.
   useFocusEffect(useCallback(() => () => setIsVisible(false), []));
 
   return {
@@ -27,10 +26,7 @@ export function useFilterSheet({ name, value, anyValue }: FilterTexts) {
         value: value ?? anyValue,
       }),
       isActive: value !== undefined,
-      onPress() {
-        Keyboard.dismiss();
-        setIsVisible(true);
-      },
+      onPress: () => setIsVisible(true),
     },
     sheetProps: { isVisible, title: name, onClose: () => setIsVisible(false) },
   };

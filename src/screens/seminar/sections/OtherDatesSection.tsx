@@ -20,7 +20,7 @@ import { formatLocation } from '../../../services/catalogue/seminar-texts';
 import { spacing } from '../../../themes/metrics';
 import { formatLongDateRange } from '../../../utils/date-format';
 
-const collapsedRowCount = 3;
+const COLLAPSED_ROW_COUNT = 3;
 
 interface OtherDatesSectionProps {
   title: string;
@@ -31,7 +31,7 @@ export function OtherDatesSection({ title, seminars }: OtherDatesSectionProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   // A row that hides a single other row would save no space.
-  const isCollapsed = !isExpanded && seminars.length > collapsedRowCount + 1;
+  const isCollapsed = !isExpanded && seminars.length > COLLAPSED_ROW_COUNT + 1;
 
   if (seminars.length === 0) {
     return null;
@@ -40,7 +40,7 @@ export function OtherDatesSection({ title, seminars }: OtherDatesSectionProps) {
     <Section title={title}>
       <RowGroup>
         {seminars
-          .slice(0, isCollapsed ? collapsedRowCount : undefined)
+          .slice(0, isCollapsed ? COLLAPSED_ROW_COUNT : undefined)
           .map(seminar => (
             <DateRow key={seminar.id} listedSeminar={seminar} />
           ))}

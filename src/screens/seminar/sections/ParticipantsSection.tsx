@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../components/cards/RowGroup';
 import { Section } from '../../../components/layout/Section';
+import { SectionNotice } from '../../../components/states/SectionNotice';
 import { Skeleton, SkeletonBlock } from '../../../components/states/Skeleton';
 import { isOfflineError } from '../../../services/api/api-error';
 import { useGetParticipantsQuery } from '../../../services/api/attendance-api';
 import { getErrorText } from '../../../services/api/error-text';
 import { radii } from '../../../themes/metrics';
 import { PersonRow } from './PersonRow';
-import { SectionNotice } from './SectionNotice';
 
 export function ParticipantsSection({ seminarId }: { seminarId: string }) {
   const { t } = useTranslation();

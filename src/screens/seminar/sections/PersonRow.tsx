@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
 
+import { RowTexts } from '../../../components/text/RowTexts';
 import { Text } from '../../../components/text/Text';
 import { radii, sizes, spacing } from '../../../themes/metrics';
 import { createThemedStyles } from '../../../themes/theme';
@@ -36,12 +37,7 @@ export function PersonRow({ name, description, photoUrl }: PersonRowProps) {
           </Text>
         )}
       </View>
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {description}
-        </Text>
-      </View>
+      <RowTexts label={name} description={description} />
     </View>
   );
 }
@@ -63,5 +59,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.successBackground,
   },
   photo: { width: '100%', height: '100%' },
-  texts: { flex: 1, justifyContent: 'center' },
 }));

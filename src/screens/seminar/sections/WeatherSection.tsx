@@ -6,17 +6,17 @@ import { Touchable } from '../../../components/buttons/Touchable';
 import { Card } from '../../../components/cards/Card';
 import { Divider } from '../../../components/layout/Divider';
 import { Section } from '../../../components/layout/Section';
+import { SectionNotice } from '../../../components/states/SectionNotice';
 import { Skeleton, SkeletonBlock } from '../../../components/states/Skeleton';
 import { Text } from '../../../components/text/Text';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useGetWeatherQuery } from '../../../services/api/attendance-api';
 import { radii, sizes, spacing } from '../../../themes/metrics';
-import { SectionNotice } from './SectionNotice';
 import { WeatherDayColumn } from './WeatherDayColumn';
 
 // The forecast's licence, CC BY 4.0, requires this link beside it.
-const weatherSourceUrl = 'https://open-meteo.com/';
+const WEATHER_SOURCE_URL = 'https://open-meteo.com/';
 
 interface WeatherSectionProps {
   seminarId: string;
@@ -55,7 +55,7 @@ export function WeatherSection({ seminarId, city }: WeatherSectionProps) {
         <Divider />
         <Touchable
           role="link"
-          onPress={() => openUrl(weatherSourceUrl)}
+          onPress={() => openUrl(WEATHER_SOURCE_URL)}
           style={styles.credit}
         >
           <Text variant="caption" color="success">

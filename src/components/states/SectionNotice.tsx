@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/states/Banner';
-import type { IconGlyph } from '../../../components/text/Icon';
+import type { IconGlyph } from '../text/Icon';
+import { Banner } from './Banner';
+import type { QueryStatus } from './QueryPlaceholder';
 
 interface SectionNoticeProps {
   icon: IconGlyph;
   message: string;
   /** Offers Retry for this query. */
-  failedQuery?: { refetch: () => void; isFetching: boolean };
+  failedQuery?: QueryStatus;
 }
 
 /** Stands in for the content of one section, which must not alarm about the whole page. */
