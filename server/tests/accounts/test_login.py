@@ -1,5 +1,6 @@
 import asyncio
 import unicodedata
+from dataclasses import replace
 
 import httpx
 import pytest
@@ -98,6 +99,22 @@ async def test_block_covers_one_subscriber(
     await exhaust_attempts(create_client(app, first_address))
 
     assert (await log_in(create_client(app, second_address))).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("limit_name", "address", "email"),
+    [
+        ("LOGIN_FAILURES_PER_EMAIL", "192.0.2.2", "anna@example.org"),
+        ("LOGIN_FAILURES_PER_ADDRESS", "192.0.2.1", "ben@example.org"),
+    ],
+    ids=["one account from many addresses", "many accounts from one address"],
+)
+async def test_distributed_guessing_is_limited(app, user, monkeypatch, limit_name, address, email):
+    limit = replace(getattr(auth_service, limit_name), max_attempts=1)
+    monkeypatch.setattr(auth_service, limit_name, limit)
+    await log_in(create_client(app, address), email, password="wrong")
+
+    assert (await log_in(create_client(app, "192.0.2.1"))).status_code == 429
 
 
 async def test_successful_logins_do_not_count(client, user):

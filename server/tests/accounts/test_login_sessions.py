@@ -1,5 +1,5 @@
 import asyncio
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import jwt
 import pytest
@@ -48,6 +48,19 @@ async def test_expired_access_token_is_refused(client, session, settings, user, 
     tokens = await create_tokens(session, settings, user)
 
     assert await get_status(client, tokens.access_token) == 401
+
+
+@pytest.mark.parametrize(
+    ("name", "lifetime"),
+    [("access_token", timedelta(minutes=15)), ("refresh_token", timedelta(days=30))],
+)
+async def test_token_lifetime(session, settings, user, name, lifetime):
+    earliest = int((datetime.now(UTC) + lifetime).timestamp())
+
+    token = getattr(await create_tokens(session, settings, user), name)
+
+    expiry = jwt.decode(token, options={"verify_signature": False})["exp"]
+    assert earliest <= expiry <= (datetime.now(UTC) + lifetime).timestamp()
 
 
 async def test_token_types_are_not_interchangeable(client, tokens):
@@ -150,3 +163,10 @@ async def test_password_change_applies_the_password_rule(client, headers):
     response = await change_password(client, headers, new_password="letters only")
 
     assert list(get_field_errors(response)) == ["newPassword"]
+
+
+async def test_guessing_the_current_password_is_limited(client, headers):
+    for _ in range(10):
+        await change_password(client, headers, current_password="wrong")
+
+    assert (await change_password(client, headers)).status_code == 429

@@ -82,6 +82,14 @@ async def test_speakers_are_replaced(import_rows, client):
     assert [row["name"] for row in (await fetch_seminar(client))["speakers"]] == ["Murat Demir"]
 
 
+async def test_other_seminars_keep_their_speakers(import_rows, client):
+    await import_rows(build_row(), build_row(Seminarnummer="BR-1043"))
+
+    await import_rows({"Seminarnummer": "BR-1043", "Referenten": "Murat Demir"})
+
+    assert len((await fetch_seminar(client))["speakers"]) == 2
+
+
 async def test_hotel_details_update_the_seminars_present_hotel(seminar, import_rows, client):
     await import_rows(CODE | {"Hoteltelefon": "040 1234567"})
 

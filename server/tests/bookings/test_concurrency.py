@@ -6,6 +6,7 @@ import pytest
 from tests.bookings.api import get_error, post_booking
 from tests.bookings.builders import create_booking, sign_in_new_users
 from tests.bookings.database import (
+    assert_violates,
     count_lock_waiters,
     count_statuses,
     find_broken_invariants,
@@ -126,6 +127,18 @@ async def test_seminar_update_and_booking_update_do_not_deadlock(session, sql, o
     await cancellation
 
     assert tuple(await sql.fetchrow("SELECT state, booked_count FROM seminar")) == ("cancelled", 0)
+
+
+async def test_account_deletion_sees_a_firm_booking_that_commits_meanwhile(session, sql, other_sql):
+    booking = await create_booking(session)
+
+    deletion = run_overlapping(
+        sql,
+        first=set_status(sql, booking, "booked"),
+        second=other_sql.execute("DELETE FROM user_account"),
+    )
+
+    await assert_violates("account_has_no_upcoming_booking", deletion)
 
 
 async def test_500_bookings_for_20_seats_with_cancellations(client, session, settings, sql):

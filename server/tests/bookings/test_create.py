@@ -98,6 +98,15 @@ async def test_refuses_a_note_over_300_characters(user_client, session):
     assert [error["field"] for error in response.json()["fieldErrors"]] == ["note"]
 
 
+async def test_waitlisted_bookings_count_as_open_reservations(user_client, session, user):
+    for _ in range(20):
+        await create_booking(session, user=user, seminar=await create_seminar(session, capacity=0))
+
+    response = await post_booking(user_client, (await create_seminar(session)).id)
+
+    assert get_error(response) == (409, "reservation_limit_reached")
+
+
 class TestWithTwentyOpenReservations:
     @pytest.fixture(autouse=True)
     async def reservations(self, session, user):

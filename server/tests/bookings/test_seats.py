@@ -1,3 +1,5 @@
+from datetime import date
+
 import pytest
 
 from gremio.bookings.models import BookingStatus
@@ -22,6 +24,16 @@ async def test_state_follows_the_seat_count(session, sql):
     await set_status(sql, booking, "cancelled")
 
     assert tuple(await sql.fetchrow("SELECT booked_count, state FROM seminar")) == (0, "open")
+
+
+async def test_completed_booking_keeps_its_seat(session, sql):
+    seminar = await create_past_seminar(session)
+
+    await set_status(
+        sql, await create_booking(session, seminar=seminar, status="booked"), "completed"
+    )
+
+    assert await sql.fetchval("SELECT booked_count FROM seminar") == 1
 
 
 async def test_held_seminar_that_moves_into_the_future_is_open_again(session, sql):
@@ -99,6 +111,14 @@ async def test_cancelled_seminar_cancels_every_active_booking(sql, bookings):
     assert await sql.fetchval("SELECT booked_count FROM seminar") == 0
 
 
+async def test_cancelled_seminar_keeps_its_completed_bookings(session, sql):
+    await create_booking(session, seminar=await create_past_seminar(session), status="completed")
+
+    await sql.execute("UPDATE seminar SET state = 'cancelled'")
+
+    assert await count_statuses(sql) == {"completed": 1}
+
+
 async def test_multi_row_insert_waitlists_the_overflow(session, sql):
     seminar = await create_seminar(session, capacity=2)
     for _ in range(5):
@@ -137,15 +157,29 @@ async def test_deleted_account_passes_its_seat_on(sql, bookings):
     assert await get_statuses(sql, bookings[:2]) == ["cancelled", "reserved"]
 
 
+async def test_deleted_account_leaves_the_waitlist(sql, bookings):
+    await sql.execute("DELETE FROM user_account WHERE id = $1", bookings[1].user_id)
+
+    await set_status(sql, bookings[0], "cancelled")
+
+    assert await get_statuses(sql, bookings[1:3]) == ["cancelled", "reserved"]
+
+
 async def test_deleted_account_leaves_past_bookings_without_personal_data(session, sql):
     await create_booking(
-        session, status=BookingStatus.COMPLETED, note="Vegan", necessity_reason="Elected"
+        session,
+        status=BookingStatus.COMPLETED,
+        note="Vegan",
+        necessity_reason="Elected",
+        meeting_date=date(2027, 1, 20),
     )
 
     await sql.execute("DELETE FROM user_account")
 
-    row = await sql.fetchrow("SELECT status, user_id, note, necessity_reason FROM booking")
-    assert tuple(row) == ("completed", None, None, None)
+    row = await sql.fetchrow(
+        "SELECT status, user_id, note, necessity_reason, meeting_date FROM booking"
+    )
+    assert tuple(row) == ("completed", None, None, None, None)
 
 
 async def test_account_with_an_upcoming_firm_booking_cannot_be_deleted(session, sql):
@@ -154,3 +188,10 @@ async def test_account_with_an_upcoming_firm_booking_cannot_be_deleted(session, 
     await assert_violates(
         "account_has_no_upcoming_booking", sql.execute("DELETE FROM user_account")
     )
+
+
+async def test_unconfirmed_booking_of_a_past_seminar_does_not_prevent_deletion(session, sql):
+    seminar = await create_past_seminar(session)
+    await create_booking(session, seminar=seminar, status=BookingStatus.PENDING_CONFIRMATION)
+
+    assert await sql.execute("DELETE FROM user_account") == "DELETE 1"

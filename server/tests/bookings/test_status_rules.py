@@ -87,6 +87,15 @@ async def test_booking_cannot_move_to_another_seminar(session, sql):
     )
 
 
+async def test_booking_cannot_move_to_another_account(session, sql):
+    await create_booking(session)
+    other = await create_user(session)
+
+    await assert_violates(
+        "booking_not_transferable", sql.execute("UPDATE booking SET user_id = $1", other.id)
+    )
+
+
 async def test_writer_with_a_stale_snapshot_is_refused(sql):
     with pytest.raises(asyncpg.InvalidTransactionStateError):
         async with sql.transaction(isolation="repeatable_read"):

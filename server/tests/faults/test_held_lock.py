@@ -1,6 +1,7 @@
 """The back office has left a transaction open, and with it the booking lock."""
 
 import asyncio
+from uuid import UUID
 
 import pytest
 
@@ -65,3 +66,20 @@ async def test_writer_that_gets_no_slot_in_time_is_a_503(
 
     assert get_error(response) == (503, "service_unavailable")
     assert sorted(response.status_code for response in await slot_holders) == [201, 409]
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("POST", "/bookings"),
+        ("POST", f"/bookings/{UUID(int=1)}/confirm"),
+        ("POST", f"/bookings/{UUID(int=1)}/cancel"),
+        ("PATCH", f"/bookings/{UUID(int=1)}"),
+        ("DELETE", "/me"),
+    ],
+)
+async def test_each_route_that_takes_the_lock_needs_a_slot(app, client, settings, method, path):
+    settings.booking_queue_timeout_seconds = 0.01
+    app.state.writer_slots = asyncio.Semaphore(0)
+
+    assert get_error(await client.request(method, path, json={})) == (503, "service_unavailable")

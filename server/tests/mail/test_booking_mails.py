@@ -210,3 +210,17 @@ async def test_provider_gets_no_room_for_a_seminar_that_went_online(session, sql
     await sql.execute("UPDATE seminar SET format = 'online', hotel_id = NULL")
 
     assert not any("Einzelzimmer" in mail.text for mail in await deliver_mail())
+
+
+@pytest.mark.parametrize(
+    ("kind", "column"),
+    [(MailKind.STARTS_TOMORROW, "notify_start"), (MailKind.MEDIA, "notify_media")],
+)
+async def test_queued_mail_is_not_sent_once_it_is_switched_off(
+    session, sql, queue_mail, deliver_mail, kind, column
+):
+    await queue_mail(await create_booking(session, status=STATUS_BY_OWNER_KIND[kind]), kind)
+
+    await sql.execute(f"UPDATE user_account SET {column} = false")
+
+    assert await deliver_mail() == []

@@ -92,6 +92,18 @@ async def test_promoted_user_is_notified(session, sql):
     assert await list_queued_mail_kinds(sql) == ["bookingPromoted"]
 
 
+async def test_demotion_mails_the_owner_and_the_provider(session, sql):
+    seminar = await create_seminar(session, capacity=1)
+    booking = await create_booking(session, seminar=seminar, status="pendingConfirmation")
+    await create_booking(session, seminar=seminar)
+    await clear_announcements(sql)
+
+    await set_status(sql, booking, "waitlisted")
+
+    expected_mails = ["bookingPromoted", "bookingWaitlisted", "providerBookingChanged"]
+    assert await list_queued_mail_kinds(sql) == expected_mails
+
+
 async def test_cancelling_a_seminar_gives_booked_reserved_and_waiting_users_one_notice_each(
     session, sql
 ):

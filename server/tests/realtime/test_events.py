@@ -72,6 +72,19 @@ async def test_anonymous_subscriber_sees_public_fields_change(open_socket, sessi
     assert "meet.example" not in str(event)
 
 
+async def test_seminar_event_reaches_its_subscribers_only(open_socket, session, sql):
+    seminars = [await create_seminar(session) for _ in range(2)]
+    sockets = [await open_socket() for _ in seminars]
+    for socket, seminar in zip(sockets, seminars, strict=True):
+        await socket.subscribe(seminar.id)
+
+    for socket, seminar in zip(sockets, seminars, strict=True):
+        await sql.execute("UPDATE seminar SET capacity = 5 WHERE id = $1", seminar.id)
+        await socket.wait_for_event("seminar:updated", code=seminar.code)
+
+    assert len(sockets[1].payloads["seminar:updated"]) == 1
+
+
 async def test_subscribing_replaces_earlier_subscriptions(open_socket, session, sql):
     earlier, later = await create_seminar(session), await create_seminar(session)
     socket = await open_socket()
