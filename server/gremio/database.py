@@ -1,4 +1,4 @@
-"""The engine, and the one transaction that each request or job runs in."""
+"""The engine, and the session or connection that each request or job uses."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -8,7 +8,7 @@ from fastapi import Depends, Request
 from sqlalchemy import Dialect, Executable, NullPool, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError, DisconnectionError
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.pool import ConnectionPoolEntry
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -71,11 +71,23 @@ async def begin_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
         await session.commit()
 
 
+@asynccontextmanager
+async def open_autocommit_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """Yield a connection on which each statement commits by itself.
+
+    For code that loads no ORM object and writes with at most one statement. It saves the session
+    and the round trips of BEGIN and COMMIT, and no lock is held while Python runs.
+    """
+    async with engine.connect() as connection:
+        yield await connection.execution_options(isolation_level="AUTOCOMMIT")
+
+
 async def fetch_rows(
-    session: AsyncSession, statement: Executable, **parameters: object
+    source: AsyncSession | AsyncConnection, statement: Executable, **parameters: object
 ) -> list[dict[str, Any]]:
     """Run a statement that returns columns, and skip the ORM's cost per row. Does not flush."""
-    result = await (await session.connection()).execute(statement, parameters)
+    connection = await source.connection() if isinstance(source, AsyncSession) else source
+    result = await connection.execute(statement, parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
@@ -94,10 +106,13 @@ async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
 DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
 
 
-async def enable_autocommit(session: DatabaseSession) -> None:
-    await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+async def get_autocommit_connection(request: Request) -> AsyncIterator[AsyncConnection]:
+    async with open_autocommit_connection(request.app.state.engine) as connection:
+        yield connection
 
 
-# For the `dependencies` of a route that writes with at most one statement. It saves the round
-# trips of BEGIN and COMMIT, and no lock is held while Python runs.
-AUTOCOMMIT = Depends(enable_autocommit)
+# Not for a route that also depends on `DatabaseSession`: holding one pooled connection while
+# waiting for a second can exhaust the pool.
+AutocommitConnection = Annotated[
+    AsyncConnection, Depends(get_autocommit_connection, scope="function")
+]

@@ -7,9 +7,9 @@ from fastapi import Depends, Request
 from fastapi.security import OAuth2PasswordBearer
 
 from gremio.accounts.errors import NotAuthenticatedError
-from gremio.accounts.login_sessions import verify_access_token
+from gremio.accounts.login_sessions import check_login_session
 from gremio.accounts.models import UserAccount
-from gremio.accounts.tokens import TokenClaims
+from gremio.accounts.tokens import TokenClaims, decode_token
 from gremio.database import DatabaseSession
 
 _IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
@@ -19,14 +19,19 @@ BearerToken = Annotated[
 ]
 
 
+def decode_bearer_token(request: Request, token: str | None) -> TokenClaims:
+    """Checks the token alone. The caller must also call `check_login_session`."""
+    if token is None:
+        raise NotAuthenticatedError
+    return decode_token(settings=request.app.state.settings, token=token, expected_type="access")
+
+
 async def get_current_claims(
     request: Request, session: DatabaseSession, token: BearerToken
 ) -> TokenClaims:
-    if token is None:
-        raise NotAuthenticatedError
-    return await verify_access_token(
-        session=session, settings=request.app.state.settings, access_token=token
-    )
+    claims = decode_bearer_token(request, token)
+    await check_login_session(connection=await session.connection(), claims=claims)
+    return claims
 
 
 CurrentClaims = Annotated[TokenClaims, Depends(get_current_claims)]

@@ -43,7 +43,9 @@ class AccountExport(ApiModel):
 async def build_account_export(*, session: AsyncSession, user: UserAccount) -> AccountExport:
     # By id, because the list that the app shows leaves out old cancelled bookings.
     booking_ids = await session.exec(select(Booking.id).where(Booking.user_id == user.id))
-    owned_bookings = await list_bookings_with_owners(session=session, booking_ids=booking_ids.all())
+    owned_bookings = await list_bookings_with_owners(
+        connection=await session.connection(), booking_ids=booking_ids.all()
+    )
     bookings = sorted((booking for _, booking in owned_bookings), key=lambda row: row.reserved_at)
     notifications = await list_notifications(session=session, user_id=user.id, after=0, limit=None)
     feedback = await session.exec(

@@ -4,13 +4,14 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.accounts.errors import NotAuthenticatedError
 from gremio.accounts.models import LoginSession
 from gremio.accounts.schemas import TokenPair
-from gremio.accounts.tokens import REFRESH_TOKEN_LIFETIME, TokenClaims, decode_token, issue_tokens
+from gremio.accounts.tokens import REFRESH_TOKEN_LIFETIME, TokenClaims, issue_tokens
 from gremio.settings import Settings
 
 # Built once: it runs on every authenticated request.
@@ -28,14 +29,10 @@ async def start_login_session(
     return issue_tokens(settings=settings, login_session=login_session)
 
 
-async def verify_access_token(
-    *, session: AsyncSession, settings: Settings, access_token: str
-) -> TokenClaims:
-    claims = decode_token(settings=settings, token=access_token, expected_type="access")
-    connection = await session.connection()
+async def check_login_session(*, connection: AsyncConnection, claims: TokenClaims) -> None:
+    """Raises `NotAuthenticatedError` if the login session in `claims` has ended."""
     if not await connection.scalar(_SELECT_LOGIN_SESSION_ID, {"id": claims.login_session_id}):
         raise NotAuthenticatedError
-    return claims
 
 
 async def rotate_tokens(

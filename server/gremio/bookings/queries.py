@@ -5,9 +5,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, case, tuple_
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import aliased
 from sqlmodel import col, func, or_, select
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.bookings.errors import BookingNotFoundError
 from gremio.bookings.models import Booking, BookingStatus
@@ -62,24 +62,26 @@ _OWN_CURRENT_BOOKINGS = _OWN_BOOKINGS.where(
 _BOOKINGS_BY_IDS = _BOOKINGS.where(col(Booking.id) == any_(bindparam("ids", type_=ARRAY(Uuid))))
 
 
-async def get_booking(*, session: AsyncSession, user_id: UUID, booking_id: UUID) -> BookingPublic:
+async def get_booking(
+    *, connection: AsyncConnection, user_id: UUID, booking_id: UUID
+) -> BookingPublic:
     """Raises `BookingNotFoundError` for another account's booking too."""
-    rows = await fetch_rows(session, _OWN_BOOKING_BY_ID, user_id=user_id, booking_id=booking_id)
+    rows = await fetch_rows(connection, _OWN_BOOKING_BY_ID, user_id=user_id, booking_id=booking_id)
     if not rows:
         raise BookingNotFoundError
     return _build_booking(rows[0])
 
 
-async def list_bookings(*, session: AsyncSession, user_id: UUID) -> list[BookingPublic]:
+async def list_bookings(*, connection: AsyncConnection, user_id: UUID) -> list[BookingPublic]:
     """Return the account's bookings by start. A cancelled one is listed until its seminar ends."""
-    rows = await fetch_rows(session, _OWN_CURRENT_BOOKINGS, user_id=user_id)
+    rows = await fetch_rows(connection, _OWN_CURRENT_BOOKINGS, user_id=user_id)
     return [_build_booking(row) for row in rows]
 
 
 async def list_bookings_with_owners(
-    *, session: AsyncSession, booking_ids: Collection[UUID]
+    *, connection: AsyncConnection, booking_ids: Collection[UUID]
 ) -> list[tuple[UUID, BookingPublic]]:
-    rows = await fetch_rows(session, _BOOKINGS_BY_IDS, ids=list(booking_ids))
+    rows = await fetch_rows(connection, _BOOKINGS_BY_IDS, ids=list(booking_ids))
     return [(row["user_id"], _build_booking(row)) for row in rows if row["user_id"]]
 
 

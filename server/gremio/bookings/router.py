@@ -5,6 +5,7 @@ from fastapi import APIRouter
 
 from gremio.accounts.dependencies import CurrentUserId
 from gremio.bookings import queries, service
+from gremio.bookings.dependencies import CurrentWriter
 from gremio.bookings.schemas import (
     BookingConflictResponse,
     BookingCreate,
@@ -12,7 +13,7 @@ from gremio.bookings.schemas import (
     BookingUpdate,
 )
 from gremio.bookings.writer_slots import WRITER_SLOT
-from gremio.database import AUTOCOMMIT, DatabaseSession
+from gremio.database import DatabaseSession
 
 router = APIRouter(prefix="/bookings", tags=["bookings"])
 
@@ -21,29 +22,29 @@ _CONFLICT: dict[int | str, dict[str, Any]] = {409: {"model": BookingConflictResp
 
 @router.get("/mine")
 async def list_my_bookings(session: DatabaseSession, user_id: CurrentUserId) -> list[BookingPublic]:
-    return await queries.list_bookings(session=session, user_id=user_id)
+    return await queries.list_bookings(connection=await session.connection(), user_id=user_id)
 
 
-@router.post("", status_code=201, dependencies=[WRITER_SLOT, AUTOCOMMIT], responses=_CONFLICT)
-async def create_booking(
-    session: DatabaseSession, user_id: CurrentUserId, body: BookingCreate
-) -> BookingPublic:
+@router.post("", status_code=201, responses=_CONFLICT)
+async def create_booking(writer: CurrentWriter, body: BookingCreate) -> BookingPublic:
     """Reserves or books a seat. The booking is waitlisted when the seminar is full."""
-    return await service.create_booking(session=session, user_id=user_id, request=body)
+    return await service.create_booking(
+        connection=writer.connection, user_id=writer.user_id, request=body
+    )
 
 
-@router.post("/{booking_id}/confirm", dependencies=[WRITER_SLOT, AUTOCOMMIT], responses=_CONFLICT)
-async def confirm_booking(
-    session: DatabaseSession, user_id: CurrentUserId, booking_id: UUID
-) -> BookingPublic:
-    return await service.confirm_booking(session=session, user_id=user_id, booking_id=booking_id)
+@router.post("/{booking_id}/confirm", responses=_CONFLICT)
+async def confirm_booking(writer: CurrentWriter, booking_id: UUID) -> BookingPublic:
+    return await service.confirm_booking(
+        connection=writer.connection, user_id=writer.user_id, booking_id=booking_id
+    )
 
 
-@router.post("/{booking_id}/cancel", dependencies=[WRITER_SLOT, AUTOCOMMIT], responses=_CONFLICT)
-async def cancel_booking(
-    session: DatabaseSession, user_id: CurrentUserId, booking_id: UUID
-) -> BookingPublic:
-    return await service.cancel_booking(session=session, user_id=user_id, booking_id=booking_id)
+@router.post("/{booking_id}/cancel", responses=_CONFLICT)
+async def cancel_booking(writer: CurrentWriter, booking_id: UUID) -> BookingPublic:
+    return await service.cancel_booking(
+        connection=writer.connection, user_id=writer.user_id, booking_id=booking_id
+    )
 
 
 @router.patch("/{booking_id}", dependencies=[WRITER_SLOT], responses=_CONFLICT)

@@ -6,6 +6,7 @@ connection and stop all reads.
 
 import asyncio
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 from fastapi import Depends, Request
 
@@ -17,6 +18,7 @@ def create_writer_slots(settings: Settings) -> asyncio.Semaphore:
     return asyncio.Semaphore(settings.database_pool_size // 2)
 
 
+@asynccontextmanager
 async def hold_writer_slot(request: Request) -> AsyncIterator[None]:
     slots: asyncio.Semaphore = request.app.state.writer_slots
     try:
@@ -30,5 +32,10 @@ async def hold_writer_slot(request: Request) -> AsyncIterator[None]:
         slots.release()
 
 
+async def get_writer_slot(request: Request) -> AsyncIterator[None]:
+    async with hold_writer_slot(request):
+        yield
+
+
 # Belongs in the route's `dependencies`: those resolve first, before a connection is checked out.
-WRITER_SLOT = Depends(hold_writer_slot, scope="function")
+WRITER_SLOT = Depends(get_writer_slot, scope="function")

@@ -13,7 +13,7 @@ from gremio.catalogue.schemas import (
     TopicPublic,
     VenueListItem,
 )
-from gremio.database import DatabaseSession
+from gremio.database import AutocommitConnection, DatabaseSession
 from gremio.etag import create_etag_response
 from gremio.schemas import InputText
 from gremio.settings import AppSettings
@@ -23,10 +23,10 @@ router = APIRouter(tags=["catalogue"])
 
 @router.get("/seminars")
 async def search_seminars(
-    session: DatabaseSession, query: Annotated[SeminarSearch, Query()]
+    connection: AutocommitConnection, query: Annotated[SeminarSearch, Query()]
 ) -> SeminarPage:
     """Upcoming seminars by start. `from` and `to` are inclusive dates in Europe/Berlin."""
-    return await search.search_seminars(session=session, search=query)
+    return await search.search_seminars(connection=connection, search=query)
 
 
 @router.get("/seminars/by-code/{code}")

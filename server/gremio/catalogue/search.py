@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, ColumnElement, DateTime, Uuid, any_, bindparam, literal_column, tuple_
 from sqlalchemy import select as select_columns
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, func, or_, select
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from gremio.berlin_time import get_day_start
 from gremio.catalogue.models import Hotel, SearchDocument, Seminar, Topic, Venue
@@ -41,11 +41,11 @@ _FILTERS: dict[str, ColumnElement[bool]] = {
 }
 
 
-async def search_seminars(*, session: AsyncSession, search: SeminarSearch) -> SeminarPage:
+async def search_seminars(*, connection: AsyncConnection, search: SeminarSearch) -> SeminarPage:
     parameters = _get_filter_parameters(search)
     terms = {f"term_{index}": term for index, term in enumerate(_split_terms(search.q))}
     statement = _build_statement(tuple(parameters), tuple(terms))
-    rows = await fetch_rows(session, statement, **parameters, **terms)
+    rows = await fetch_rows(connection, statement, **parameters, **terms)
 
     next_cursor = None
     if len(rows) > PAGE_SIZE:

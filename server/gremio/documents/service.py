@@ -41,7 +41,9 @@ async def load_document_facts(
     kind: DocumentKind,
 ) -> DocumentFacts:
     """Refuses a `kind` that does not apply to the account's role or the booking's status."""
-    booking = await get_booking(session=session, user_id=user.id, booking_id=booking_id)
+    booking = await get_booking(
+        connection=await session.connection(), user_id=user.id, booking_id=booking_id
+    )
     if kind is DocumentKind.RESOLUTION and user.role not in COUNCIL_ROLES:
         raise DocumentRoleError
     statuses = (BookingStatus.COMPLETED,) if kind is DocumentKind.CERTIFICATE else ACTIVE_STATUSES

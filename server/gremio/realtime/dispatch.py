@@ -14,7 +14,7 @@ from sqlmodel import col, select
 from gremio.accounts.models import LoginSession
 from gremio.bookings.queries import list_bookings_with_owners
 from gremio.catalogue.service import list_seminar_summaries
-from gremio.database import begin_session
+from gremio.database import begin_session, open_autocommit_connection
 from gremio.notifications.service import load_notification_events
 from gremio.realtime.sockets import SocketServer
 
@@ -57,9 +57,10 @@ async def _emit_seminars(engine: AsyncEngine, sockets: SocketServer, ids: list[U
 
 
 async def _emit_bookings(engine: AsyncEngine, sockets: SocketServer, ids: set[UUID]) -> None:
-    async with begin_session(engine) as session:
-        for user_id, booking in await list_bookings_with_owners(session=session, booking_ids=ids):
-            await sockets.emit_to_user(user_id, "booking:updated", booking)
+    async with open_autocommit_connection(engine) as connection:
+        bookings = await list_bookings_with_owners(connection=connection, booking_ids=ids)
+    for user_id, booking in bookings:
+        await sockets.emit_to_user(user_id, "booking:updated", booking)
 
 
 async def _emit_notifications(engine: AsyncEngine, sockets: SocketServer, ids: set[UUID]) -> None:

@@ -13,9 +13,9 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from gremio.accounts.errors import NotAuthenticatedError
-from gremio.accounts.login_sessions import verify_access_token
+from gremio.accounts.login_sessions import check_login_session
 from gremio.accounts.tokens import TokenClaims, decode_token
-from gremio.database import begin_session
+from gremio.database import open_autocommit_connection
 from gremio.errors import ErrorResponse, InvalidInputError, ServiceUnavailableError
 from gremio.schemas import ApiModel
 from gremio.settings import Settings
@@ -99,8 +99,8 @@ class SocketServer:
         claims = decode_token(settings=self._settings, token=token, expected_type="access")
         # Registered before the query, so that a login session which ends meanwhile is noticed.
         self._claims_by_sid[sid] = claims
-        async with begin_session(self._engine) as session:
-            await verify_access_token(session=session, settings=self._settings, access_token=token)
+        async with open_autocommit_connection(self._engine) as connection:
+            await check_login_session(connection=connection, claims=claims)
         if sid not in self._claims_by_sid:
             raise NotAuthenticatedError
         return claims
