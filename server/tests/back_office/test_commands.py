@@ -1,3 +1,5 @@
+import os
+import sys
 from uuid import uuid4
 
 import pytest
@@ -172,6 +174,17 @@ async def test_media_is_published_despite_a_refused_file(session, run_command, s
         "photo",
         "flipchart",
     ]
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="Other systems cannot store such a name.")
+async def test_file_name_in_another_encoding_is_named(session, run_command, tmp_path):
+    seminar = await create_past_seminar(session)
+    file_name = os.fsdecode("Kündigung.pdf".encode("cp1252"))
+    (tmp_path / file_name).write_bytes(b"%PDF-1.4\n%%EOF")
+
+    result = await run_command("media", "publish", seminar.code, file_name, MEDIA_DIRECTORY="media")
+
+    assert "ndigung.pdf is not UTF-8. Rename the file." in result.stderr
 
 
 @pytest.mark.parametrize(

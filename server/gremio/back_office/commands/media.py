@@ -46,16 +46,24 @@ async def publish_media(
                     session=session,
                     media_directory=media_directory,
                     seminar_id=seminar.id,
-                    filename=path.name,
+                    filename=_get_file_name(path),
                     content=_read_limited_content(path),
                 )
-        except DomainError as error:
-            print_diagnostic(error.message)
+        except (CommandError, DomainError) as error:
+            print_diagnostic(str(error))
             failure_count += 1
         else:
-            print_line(f"Published {path} as a {media.kind} of {seminar.code}")
+            print_line(f"Published {path.name} as a {media.kind} of {seminar.code}")
     if failure_count:
         raise CommandError(f"{failure_count} of {len(files)} files were not published.")
+
+
+def _get_file_name(path: Path) -> str:
+    """Unpacking an archive from Windows can leave a name that cannot be stored as a title."""
+    printable_name = typer.format_filename(path.name)
+    if printable_name != path.name:
+        raise CommandError(f"The name {printable_name} is not UTF-8. Rename the file.")
+    return path.name
 
 
 def _read_limited_content(path: Path) -> bytes:
