@@ -16,7 +16,6 @@ jest.mock('socket.io-client', () => ({
 axios.defaults.adapter = createFakeServer().adapter;
 
 test('starts the app on the native services', async () => {
-  jest.useFakeTimers();
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('./index');
   const [appName, getRootComponent] = registerComponent.mock.lastCall;

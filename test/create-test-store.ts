@@ -1,3 +1,5 @@
+import { cleanup } from '@testing-library/react-native';
+
 import type { PushGateway } from '../src/platform/push-gateway';
 import { startSync } from '../src/redux/start-sync';
 import { type AppStore, createStore } from '../src/redux/store';
@@ -11,6 +13,7 @@ import {
 import { createFakeServer } from './fakes/fake-server';
 import { createFakeServices, type FakeServices } from './fakes/fake-services';
 import { createFakeSocket } from './fakes/fake-socket';
+import { flushReplies } from './flush-replies';
 
 export interface TestStoreOptions {
   isSignedIn?: boolean;
@@ -26,6 +29,8 @@ const openStores: AppStore[] = [];
 const stopFunctions: (() => void)[] = [];
 
 afterEach(async () => {
+  // Closing a store resets it, which would render the screens again.
+  cleanup();
   stopFunctions.splice(0).forEach(stopSync => stopSync());
   await Promise.all(openStores.splice(0).map(store => store.close()));
 });
@@ -78,6 +83,6 @@ export async function createTestStore({
 export async function startTestStore(options?: TestStoreOptions) {
   const context = await createTestStore(options);
   stopFunctions.push(startSync(context.store));
-  await new Promise(resolve => setImmediate(resolve));
+  await flushReplies();
   return context;
 }

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
-import { flushReplies } from './render-app';
+import { flushReplies } from './flush-replies';
 
 /** Types each text into the field with that label, and leaves the field. */
 export function fillFields(textsByLabel: Record<string, string>): void {
@@ -12,7 +11,7 @@ export function fillFields(textsByLabel: Record<string, string>): void {
   }
 }
 
-/** Presses the control and waits for the replies to the requests that it sends. */
+/** Presses the control once it is on screen, and waits for the replies to the requests that it sends. */
 export async function pressControl(
   name: string | RegExp,
   role = 'button',

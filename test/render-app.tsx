@@ -1,22 +1,18 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/app/AppProviders';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import type { StackParamList, TabParamList } from '../src/navigation/routes';
 import { createTestStore, type TestStoreOptions } from './create-test-store';
+import { flushReplies } from './flush-replies';
 
-interface RenderAppOptions extends TestStoreOptions {
+export interface RenderAppOptions extends TestStoreOptions {
   tab?: keyof TabParamList;
   /** Opens above the tab. */
   route?: keyof StackParamList;
   /** For `route`, or for `tab` when there is no route. */
   params?: object;
-}
-
-/** Lets the scripted server's replies reach the screen. */
-export function flushReplies(): Promise<void> {
-  return act(() => new Promise<void>(resolve => setImmediate(resolve)));
 }
 
 /** Renders the whole app, with its real store and navigation. */

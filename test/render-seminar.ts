@@ -4,9 +4,8 @@ import type {
   SeminarDetail,
 } from '../src/services/api/types';
 import { buildBooking, buildProfile, buildSeminarDetail } from './builders';
-import { flushReplies, renderApp } from './render-app';
-
-type RenderAppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+import { flushReplies } from './flush-replies';
+import { renderApp, type RenderAppOptions } from './render-app';
 
 interface RenderSeminarOptions extends RenderAppOptions {
   seminar?: Partial<SeminarDetail>;

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildSeminar,
@@ -7,8 +7,9 @@ import {
   buildUpdatedAt,
 } from '../../test/builders';
 import { createDeferredReply } from '../../test/fakes/fake-server';
+import { flushReplies } from '../../test/flush-replies';
 import { pressControl } from '../../test/form-input';
-import { flushReplies, renderApp } from '../../test/render-app';
+import { renderApp } from '../../test/render-app';
 import * as seminarCardModule from '../components/cards/SeminarCard';
 
 const seminars = [1, 2, 3].map(number =>
@@ -56,6 +57,24 @@ test('one live event renders one row of the results', async () => {
   expect(renderCard.mock.calls.map(([props]) => props.seminar.id)).toEqual([
     'seminar-1',
   ]);
+});
+
+test('a card on screen is live beyond the 200th result', async () => {
+  const manySeminars = Array.from({ length: 300 }, (_, index) =>
+    buildSeminar({ id: `seminar-${index}`, title: `Course ${index}` }),
+  );
+  const { socket } = await renderSearch({
+    'GET /seminars': buildSeminarPage(manySeminars),
+  });
+  await act(socket.accept);
+
+  fireEvent.scroll(screen.getByText('Course 0'), {
+    nativeEvent: { contentOffset: { x: 0, y: 25_000 } },
+  });
+  await screen.findByText('Course 250');
+  await flushReplies();
+
+  expect(socket.getSubscribedSeminarIds()).toContain('seminar-250');
 });
 
 test('a late page of results does not undo a live event', async () => {

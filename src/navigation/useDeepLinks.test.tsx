@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../test/fakes/fake-services';
-import { flushReplies, renderApp } from '../../test/render-app';
+import { flushReplies } from '../../test/flush-replies';
+import { renderApp } from '../../test/render-app';
 
 async function openLinks(urls) {
   const { services, navigation } = await renderApp();

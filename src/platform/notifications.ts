@@ -33,8 +33,9 @@ export interface Notifications {
   configureChannels(names: Record<NotificationChannel, string>): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
   /**
-   * Replaces the whole scheduled set. Past entries are skipped, and beyond the
-   * system's limit only the earliest are kept.
+   * Replaces the whole scheduled set. Beyond the system's limit only the earliest
+   * are kept. A past entry is not scheduled, but stays if the system has yet to
+   * deliver it, so an entry whose `triggerAt` changes needs a new `id`.
    */
   replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
   /** Removes every displayed and scheduled notification. */

@@ -7,14 +7,6 @@ import {
 
 const week = { startAt: '2027-01-25T13:00:00Z', endAt: '2027-01-29T11:30:00Z' };
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00Z') });
-});
-
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 test.each([
   ['2027-03-22T08:00:00Z', '09:00'],
   ['2027-03-30T07:00:00Z', '09:00'],

@@ -37,6 +37,7 @@ export function createFakeSocket() {
     isConnecting: () => client.active && !client.connected,
     getSubscribedSeminarIds: (): string[] =>
       client.emit.mock.lastCall?.[1] ?? [],
+    countSentEvents: () => client.emit.mock.calls.length,
     /** Completes the handshake and returns the credentials that the app sent. */
     async accept() {
       const credentials = await new Promise<Credentials>(requestCredentials);

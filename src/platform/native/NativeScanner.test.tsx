@@ -30,8 +30,6 @@ function emitFrame(...texts) {
   }
 }
 
-beforeAll(() => jest.useFakeTimers());
-
 test('scans QR codes only', async () => {
   await renderScanner();
 

@@ -27,7 +27,6 @@ async function renderMap() {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(globalThis, 'fetch').mockResolvedValue({ ok: true });
   Object.assign(Config, {
     MAPBOX_ACCESS_TOKEN: 'pk.test',

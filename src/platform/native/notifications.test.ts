@@ -77,6 +77,15 @@ test('keeps markup in a text as text', async () => {
   );
 });
 
+test('keeps a line break', async () => {
+  await createNotifications().show({ ...notification, body: 'Title\nHamburg' });
+
+  const [{ body }] = jest.mocked(notifee.displayNotification).mock.lastCall;
+  expect(body).toBe(
+    Platform.select({ ios: 'Title\nHamburg', android: 'Title<br>Hamburg' }),
+  );
+});
+
 test('reports that exact alarms are not allowed', async () => {
   jest.mocked(notifee.getNotificationSettings).mockResolvedValueOnce({
     android: { alarm: AndroidNotificationSetting.DISABLED },
@@ -125,6 +134,17 @@ describe('scheduling', () => {
     await createNotifications().replaceScheduled([buildReminder(1)]);
 
     expect(notifee.cancelTriggerNotifications).toHaveBeenCalledWith(['moved']);
+  });
+
+  test('keeps a reminder that is due, which an inexact alarm delivers late', async () => {
+    const dueReminder = buildReminder(-0.1);
+    jest
+      .mocked(notifee.getTriggerNotificationIds)
+      .mockResolvedValue([dueReminder.id]);
+
+    await createNotifications().replaceScheduled([dueReminder]);
+
+    expect(notifee.cancelTriggerNotifications).not.toHaveBeenCalled();
   });
 
   test('clears only after a running reschedule has ended', async () => {

@@ -22,7 +22,7 @@ const MAX_SCHEDULED_COUNT = 50;
 /** On Android the library parses the title and the body as HTML. */
 function escapeAndroidHtml(text: string): string {
   return Platform.OS === 'android'
-    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>')
     : text;
 }
 
@@ -53,11 +53,14 @@ async function replaceTriggers(
 ): Promise<void> {
   const earliest = notifications
     .filter(isUpcoming)
-    .sort((a, b) => a.triggerAt.getTime() - b.triggerAt.getTime())
+    .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
     .slice(0, MAX_SCHEDULED_COUNT);
+  // Without the permission for exact alarms, Android delivers these late.
+  const overdue = notifications.filter(notification => !isUpcoming(notification));
+  const keptIds = new Set([...overdue, ...earliest].map(({ id }) => id));
   // Cancelling only the stale ids keeps the others if the app is suspended midway.
   const staleIds = (await notifee.getTriggerNotificationIds()).filter(
-    id => !earliest.some(notification => notification.id === id),
+    id => !keptIds.has(id),
   );
   if (staleIds.length > 0) {
     await notifee.cancelTriggerNotifications(staleIds);

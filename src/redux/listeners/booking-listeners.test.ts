@@ -9,7 +9,7 @@ import {
   fail,
   noResponse,
 } from '../../../test/fakes/fake-server';
-import { flushReplies } from '../../../test/render-app';
+import { flushReplies } from '../../../test/flush-replies';
 import { bookingsApi, selectMyBookings } from '../../services/api/bookings-api';
 
 const { createBooking, confirmBooking } = bookingsApi.endpoints;
@@ -143,6 +143,18 @@ test('an event during the first request is not lost', async () => {
   server.reply({ 'GET /bookings/mine': [booked] });
 
   socket.send('booking:updated', booked);
+  reply.resolve([pending]);
+  await flushReplies();
+
+  expect(selectMyBookings(store.getState())).toEqual([booked]);
+});
+
+test('a change just before the socket connects is not lost to a running request', async () => {
+  const reply = createDeferredReply();
+  const { store, server, socket } = await startWithBookings(reply.promise);
+  server.reply({ 'GET /bookings/mine': [booked] });
+
+  await socket.accept();
   reply.resolve([pending]);
   await flushReplies();
 

@@ -4,12 +4,10 @@ import { AppState } from 'react-native';
 import { buildBooking } from '../../../test/builders';
 import { startTestStore } from '../../../test/create-test-store';
 import { fail, noResponse } from '../../../test/fakes/fake-server';
-import { flushReplies } from '../../../test/render-app';
+import { flushReplies } from '../../../test/flush-replies';
 import { bookingsApi, selectMyBookings } from '../../services/api/bookings-api';
 import { catalogueApi } from '../../services/api/catalogue-api';
 import { selectIsOffline } from '../slices/connectivity-slice';
-
-afterEach(() => jest.useRealTimers());
 
 test('is offline without a network', async () => {
   const { store, services } = await startTestStore();
@@ -49,7 +47,6 @@ test('notices a dead server when the socket drops', async () => {
 
 test('finds a booking that was written just before the server died, once it is back', async () => {
   const { store, server } = await startTestStore({ isSignedIn: true });
-  jest.useFakeTimers();
   server.setDown(true);
   await store.dispatch(
     bookingsApi.endpoints.createBooking.initiate({ seminarId: 'seminar-1' }),

@@ -57,7 +57,9 @@ export function registerConnectivityListeners(
   startListening({
     actionCreator: resyncRequested,
     effect(_action, { dispatch, extra }) {
-      // RTK Query refetches every subscribed query on this action.
+      // A running request may predate a missed event. Only an invalidation repeats it.
+      dispatch(api.util.invalidateTags(['Bookings']));
+      // RTK Query refetches every subscribed query that is not running.
       dispatch(api.internalActions.onOnline());
       extra.realtime.reconnectIfDropped();
     },

@@ -51,8 +51,6 @@ function isCached(store, id) {
   return getSeminar.select(id)(store.getState()).data !== undefined;
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('an opened seminar and the bookings survive a restart', async () => {
   const context = await startTestStore({
     isSignedIn: true,
@@ -90,7 +88,6 @@ test('a seminar whose refetch failed survives a restart', async () => {
 });
 
 test('a closed seminar survives a resync and the passing of time', async () => {
-  jest.useFakeTimers();
   const context = await createTestStore();
   await openSeminar(context, 'opened');
 
@@ -101,7 +98,6 @@ test('a closed seminar survives a resync and the passing of time', async () => {
 });
 
 test('saves by itself shortly after a change', async () => {
-  jest.useFakeTimers();
   const context = await createTestStore();
 
   await openSeminar(context, 'opened');
@@ -178,6 +174,7 @@ test('after 1,000 opened seminars, under 2 MB hold the booked and the watched on
   await openSeminar(context, 'watched');
   context.store.dispatch(seminarWatched(buildSeminar({ id: 'watched' })));
   for (let number = 1; number <= 1000; number++) {
+    jest.setSystemTime(Date.now() + 1000);
     await openSeminar(context, `opened-${number}`);
   }
 

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildTokens } from '../../../test/builders';
 import { failValidation, noResponse } from '../../../test/fakes/fake-server';
+import { flushReplies } from '../../../test/flush-replies';
 import { fillFields, pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 
 async function renderRegistration(reply = buildTokens()) {
   const context = await renderApp({

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { fail } from '../../../test/fakes/fake-server';
+import { flushReplies } from '../../../test/flush-replies';
 import { fillFields, pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 
 async function submitCredentials() {
   fillFields({ 'Email address': 'anna@example.org', Password: ' horse 42 ' });

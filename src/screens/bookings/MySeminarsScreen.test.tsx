@@ -9,8 +9,9 @@ import {
   buildUpdatedAt,
 } from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
+import { flushReplies } from '../../../test/flush-replies';
 import { pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 import * as seminarCard from '../../components/cards/SeminarCard';
 
 const updatedAt = buildUpdatedAt(2);

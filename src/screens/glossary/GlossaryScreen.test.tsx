@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDeferredReply } from '../../../test/fakes/fake-server';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { flushReplies } from '../../../test/flush-replies';
+import { renderApp } from '../../../test/render-app';
 
 function buildTerm(overrides = {}) {
   return {

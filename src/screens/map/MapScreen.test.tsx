@@ -3,7 +3,9 @@ import { AppState } from 'react-native';
 
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { flushReplies } from '../../../test/flush-replies';
+import { pressControl } from '../../../test/form-input';
+import { renderApp } from '../../../test/render-app';
 
 const venues = [
   ['Hamburg', 53.5511, 9.9937],
@@ -29,11 +31,6 @@ function renderMap({ reply = venues, ...options } = {}) {
 
 function enterPostcode(text) {
   fireEvent.changeText(screen.getByLabelText('Postal code'), text);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushReplies();
 }
 
 function listCities() {
@@ -110,7 +107,7 @@ describe('the radius search', () => {
     fireEvent.press(screen.getByRole('radio', { name: '25 km' }));
     expect(screen.getByText('No locations within 25 km')).toBeOnTheScreen();
 
-    await pressButton('Search within 100 km');
+    await pressControl('Search within 100 km');
 
     expect(listCities()).toEqual(['Hamburg']);
   });
@@ -119,7 +116,7 @@ describe('the radius search', () => {
     await renderMap();
     enterPostcode('80331');
 
-    await pressButton('Show all locations');
+    await pressControl('Show all locations');
 
     expect(listCities()).toHaveLength(venues.length);
   });
@@ -130,7 +127,7 @@ describe("the phone's position", () => {
     await renderMap();
     enterPostcode('20095');
 
-    await pressButton('Search from my position');
+    await pressControl('Search from my position');
 
     expect(screen.getByDisplayValue('Current position')).toBeOnTheScreen();
     expect(listCities()).toEqual(['Cologne', 'Bonn', 'Aachen']);
@@ -140,8 +137,8 @@ describe("the phone's position", () => {
     const { services } = await renderMap();
     services.permissions.statuses.location = 'denied';
 
-    await pressButton('Search from my position');
-    await pressButton('Open settings');
+    await pressControl('Search from my position');
+    await pressControl('Open settings');
 
     expect(services.permissions.openSettings).toHaveBeenCalled();
     expect(services.geolocation.getCurrentPosition).not.toHaveBeenCalled();
@@ -150,7 +147,7 @@ describe("the phone's position", () => {
   test('is looked up on returning from the settings with the permission', async () => {
     const { services } = await renderMap();
     services.permissions.statuses.location = 'denied';
-    await pressButton('Search from my position');
+    await pressControl('Search from my position');
     services.permissions.statuses.location = 'granted';
 
     await act(() => AppState.addEventListener.mock.lastCall[1]('active'));
@@ -163,7 +160,7 @@ describe("the phone's position", () => {
     services.geolocation.getCurrentPosition.mockResolvedValue(null);
     enterPostcode('20095');
 
-    await pressButton('Search from my position');
+    await pressControl('Search from my position');
 
     expect(screen.getByText(/position could not be found/)).toBeOnTheScreen();
     expect(listCities()).toEqual(['Hamburg']);
@@ -173,7 +170,7 @@ describe("the phone's position", () => {
     const { services } = await renderMap();
     const position = createDeferredReply();
     services.geolocation.getCurrentPosition.mockReturnValue(position.promise);
-    await pressButton('Search from my position');
+    await pressControl('Search from my position');
     enterPostcode('20095');
 
     await act(async () => position.resolve({ lat: 50.94, lng: 6.96 }));
@@ -204,7 +201,7 @@ describe('without the map', () => {
     expect(screen.queryByTestId('venue-map')).not.toBeOnTheScreen();
     expect(listCities()).toHaveLength(venues.length);
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByTestId('venue-map')).toBeOnTheScreen();
   });
@@ -241,7 +238,7 @@ describe('loading the venues', () => {
     const { server } = await renderMap({ reply: fail(500) });
     server.reply({ 'GET /venues': venues });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(listCities()).toHaveLength(venues.length);
   });

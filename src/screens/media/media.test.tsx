@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTime } from '../../../test/builders';
+import { flushReplies } from '../../../test/flush-replies';
 import { pressControl } from '../../../test/form-input';
-import { flushReplies } from '../../../test/render-app';
 import { renderSeminar } from '../../../test/render-seminar';
 import { DownloadError } from '../../platform/files';
 

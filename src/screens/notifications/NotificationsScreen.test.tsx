@@ -3,8 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../test/builders';
 import { fail } from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
+import { flushReplies } from '../../../test/flush-replies';
 import { buildNotice, replyWithNotices } from '../../../test/notice-builders';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 
 const oneNotice = replyWithNotices([buildNotice()]);
 

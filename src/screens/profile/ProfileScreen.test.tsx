@@ -6,8 +6,9 @@ import {
   failValidation,
   noResponse,
 } from '../../../test/fakes/fake-server';
+import { flushReplies } from '../../../test/flush-replies';
 import { fillFields, pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 import { TOKENS_KEY } from '../../services/auth/token-store';
 
 function renderProfile(replies = {}) {

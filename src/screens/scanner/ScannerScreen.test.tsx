@@ -8,8 +8,9 @@ import {
 } from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
+import { flushReplies } from '../../../test/flush-replies';
 import { pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 
 const LOOKUP_ROUTE = 'GET /seminars/by-code/BR-1042';
 

@@ -8,8 +8,9 @@ import {
   buildUpdatedAt,
 } from '../../../test/builders';
 import { createDeferredReply, fail } from '../../../test/fakes/fake-server';
+import { flushReplies } from '../../../test/flush-replies';
 import { pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 
 const labourLaw = buildSeminar();
 const shiftWork = buildSeminar({
@@ -64,7 +65,7 @@ describe('free text', () => {
     for (const text of ['s', 'shi', 'shift ']) {
       fireEvent.changeText(screen.getByRole('searchbox'), text);
     }
-    await screen.findByText('Shift work', {}, { timeout: 10_000 });
+    await screen.findByText('Shift work');
 
     expect(
       server.listRequests('GET /seminars').map(request => request.params.q),

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/builders';
+import { flushReplies } from '../../../test/flush-replies';
 import { pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 
 const germanProfile = buildProfile({ language: 'de' });
 

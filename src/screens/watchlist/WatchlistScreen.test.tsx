@@ -7,8 +7,9 @@ import {
   buildTime,
 } from '../../../test/builders';
 import { fail } from '../../../test/fakes/fake-server';
+import { flushReplies } from '../../../test/flush-replies';
 import { pressControl } from '../../../test/form-input';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { renderApp } from '../../../test/render-app';
 import { MAX_WATCHLIST_SIZE } from '../../services/watchlist/watchlist-rules';
 
 const seminar = buildSeminar();

@@ -25,6 +25,7 @@ export const api = createApi({
     'AccountCache',
     'Bookings',
     'Media',
+    'Notices',
     'Participants',
     'Profile',
     'Search',

@@ -6,21 +6,20 @@ export type Notice = Schemas['NotificationPublic'];
 
 type NoticePage = Schemas['NotificationPage'];
 
-export const notificationsApi = api
-  .enhanceEndpoints({ addTagTypes: ['Notices'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      getNotices: build.query<NoticePage, void>({
-        query: () => ({ url: '/notifications' }),
-        providesTags: ['AccountCache', 'Notices'],
-      }),
-      // A mutation, because a page after a cursor is consumed once and never cached.
-      fetchNoticesAfter: build.mutation<NoticePage, number>({
-        query: after => ({ url: '/notifications', params: { after } }),
-        invalidatesTags: page =>
-          page?.items.length ? ['Notices', 'Media'] : [],
-      }),
+export const notificationsApi = api.injectEndpoints({
+  endpoints: build => ({
+    getNotices: build.query<NoticePage, void>({
+      query: () => ({ url: '/notifications' }),
+      providesTags: ['AccountCache', 'Notices'],
     }),
-  });
+    // A mutation, because a page after a cursor is consumed once and never cached.
+    fetchNoticesAfter: build.mutation<NoticePage, number>({
+      query: after => ({ url: '/notifications', params: { after } }),
+      // A seminar that moves sends no `booking:updated`, but its reminders must move.
+      invalidatesTags: page =>
+        page?.items.length ? ['Bookings', 'Media', 'Notices'] : [],
+    }),
+  }),
+});
 
 export const { useGetNoticesQuery } = notificationsApi;

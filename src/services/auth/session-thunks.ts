@@ -16,7 +16,12 @@ const UNTRACKED = { track: false };
 
 function startSession(tokens: TokenPair): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStore }) => {
-    await tokenStore.saveTokens(tokens);
+    try {
+      await tokenStore.saveTokens(tokens);
+    } catch (error) {
+      await tokenStore.clearTokens();
+      throw error;
+    }
     dispatch(signedIn({ userId: decodeClaims(tokens.accessToken).sub }));
   };
 }
@@ -48,7 +53,11 @@ export function changePassword(
       change,
       UNTRACKED,
     );
-    await tokenStore.saveTokens(await dispatch(request).unwrap());
+    const tokens = await dispatch(request).unwrap();
+    // The user may have signed out during the request.
+    if (tokenStore.getUserId() === decodeClaims(tokens.accessToken).sub) {
+      await tokenStore.saveTokens(tokens);
+    }
   };
 }
 

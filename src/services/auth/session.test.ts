@@ -1,51 +1,17 @@
+import { buildProfile, buildTokens } from '../../../test/builders';
 import {
-  buildBooking,
-  buildProfile,
-  buildTokens,
-} from '../../../test/builders';
-import { createTestStore } from '../../../test/create-test-store';
-import {
-  createDeferredReply,
-  fail,
-  noResponse,
-} from '../../../test/fakes/fake-server';
-import { createFakeServices } from '../../../test/fakes/fake-services';
-import { flushReplies } from '../../../test/render-app';
+  advanceToTokenExpiry,
+  createSession,
+  fetchProfile,
+  tokenRefusal,
+} from '../../../test/create-session';
+import { fail, noResponse } from '../../../test/fakes/fake-server';
 import {
   selectHasSessionExpired,
   selectIsSignedIn,
 } from '../../redux/slices/session-slice';
-import { accountApi } from '../api/account-api';
-import { bookingsApi, selectMyBookings } from '../api/bookings-api';
-import { signIn, signOut } from './session-thunks';
+import { bookingsApi } from '../api/bookings-api';
 import { TOKENS_KEY } from './token-store';
-
-const refusal = fail(401, 'not_authenticated');
-const credentials = { email: 'anna@example.org', password: 'correct-horse-42' };
-
-/** Signs in and waits for the first responses. */
-async function createSession() {
-  const tokens = buildTokens();
-  const context = await createTestStore({
-    replies: { 'POST /auth/login': tokens },
-  });
-  await context.store.dispatch(signIn(credentials));
-  await flushReplies();
-  context.server.requests.length = 0;
-  return { ...context, tokens };
-}
-
-function advanceToTokenExpiry() {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 870_000);
-}
-
-function fetchProfile(store) {
-  return store.dispatch(
-    accountApi.endpoints.getProfile.initiate(undefined, { forceRefetch: true }),
-  );
-}
-
-afterEach(() => jest.restoreAllMocks());
 
 test('keeps the tokens in the keychain and nowhere else', async () => {
   const { store, services, tokens } = await createSession();
@@ -95,7 +61,7 @@ test('repeats a refused request with a new token', async () => {
   server.reply({
     'GET /me': ({ accessToken }) =>
       accessToken === tokens.accessToken
-        ? refusal
+        ? tokenRefusal
         : buildProfile({ firstName: 'Mira' }),
   });
 
@@ -105,8 +71,11 @@ test('repeats a refused request with a new token', async () => {
 });
 
 test.each([
-  ['the refresh', { 'GET /me': refusal, 'POST /auth/refresh': refusal }],
-  ['the refreshed token', { 'GET /me': refusal }],
+  [
+    'the refresh',
+    { 'GET /me': tokenRefusal, 'POST /auth/refresh': tokenRefusal },
+  ],
+  ['the refreshed token', { 'GET /me': tokenRefusal }],
 ])('ends the session when the server refuses %s', async (_name, replies) => {
   const { store, server, services } = await createSession();
   server.reply(replies);
@@ -146,104 +115,4 @@ test('repeats a refresh whose response was lost with the same refresh token', as
     { body },
     { body },
   ]);
-});
-
-test('a refresh that ends after signing out does not restore the tokens', async () => {
-  const { store, server, services } = await createSession();
-  advanceToTokenExpiry();
-  const refreshReply = createDeferredReply();
-  server.reply({ 'POST /auth/refresh': refreshReply.promise });
-  fetchProfile(store);
-  await flushReplies();
-
-  await store.dispatch(signOut());
-  refreshReply.resolve(buildTokens());
-  await flushReplies();
-
-  expect(services.secureStorage.items.has(TOKENS_KEY)).toBe(false);
-});
-
-test('does not repeat a request in the name of the next user', async () => {
-  const { store, server } = await createSession();
-  const updateReply = createDeferredReply();
-  const nextTokens = buildTokens({ userId: 'user-2' });
-  server.reply({
-    'PUT /me': updateReply.promise,
-    'POST /auth/login': nextTokens,
-  });
-  const update = store.dispatch(
-    accountApi.endpoints.updateProfile.initiate({ profileUnlocked: true }),
-  );
-  await store.dispatch(signOut());
-  await store.dispatch(signIn(credentials));
-
-  updateReply.resolve(refusal);
-  await update;
-
-  const sentTokens = server
-    .listRequests('PUT /me')
-    .map(request => request.accessToken);
-  expect(sentTokens).not.toContain(nextTokens.accessToken);
-  expect(selectIsSignedIn(store.getState())).toBe(true);
-});
-
-test("a late booking response does not appear in the next user's list", async () => {
-  const { store, server } = await createSession();
-  const bookingReply = createDeferredReply();
-  server.reply({
-    'POST /bookings': bookingReply.promise,
-    'POST /auth/login': buildTokens({ userId: 'user-2' }),
-  });
-  const creation = store.dispatch(
-    bookingsApi.endpoints.createBooking.initiate({ seminarId: 'seminar-1' }),
-  );
-  await store.dispatch(signOut());
-  await store.dispatch(signIn(credentials));
-  await flushReplies();
-
-  bookingReply.resolve(buildBooking());
-  await creation;
-
-  expect(selectMyBookings(store.getState())).toEqual([]);
-});
-
-test('signing out revokes the refresh token', async () => {
-  const { store, server, tokens } = await createSession();
-
-  await store.dispatch(signOut());
-  await flushReplies();
-
-  expect(server.listRequests('POST /auth/logout')).toMatchObject([
-    { body: { refreshToken: tokens.refreshToken } },
-  ]);
-});
-
-test('signing out offline clears downloads and notifications', async () => {
-  const { store, server, services } = await createSession();
-  await services.files.writeText(
-    { key: 'export', fileName: 'export.json' },
-    '{}',
-  );
-  const clearNotifications = jest.spyOn(services.notifications, 'clear');
-  server.setDown(true);
-
-  await store.dispatch(signOut());
-
-  expect(selectIsSignedIn(store.getState())).toBe(false);
-  expect(await services.files.find('export')).toBeNull();
-  expect(clearNotifications).toHaveBeenCalled();
-});
-
-test('a restored backup without its tokens starts signed out', async () => {
-  const { store, services } = await createSession();
-  await store.flush();
-
-  const restored = await createTestStore({
-    services: { ...createFakeServices(), storage: services.storage },
-  });
-
-  expect(selectIsSignedIn(restored.store.getState())).toBe(false);
-  expect(JSON.stringify(restored.store.getState())).not.toContain(
-    'anna@example.org',
-  );
 });

@@ -14,14 +14,14 @@ export interface TokenStore {
   /** Reads the keychain. Rejects when it is unreadable. */
   loadTokens(): Promise<void>;
   saveTokens(tokens: TokenPair): Promise<void>;
-  /** Returns the removed tokens. */
+  /** Returns the removed tokens. Never rejects. */
   clearTokens(): Promise<TokenPair | null>;
   /** Clears the tokens and calls `onSessionExpired`. */
   expireSession(): Promise<void>;
   getUserId(): string | null;
   /**
-   * Refreshes a token that is about to expire. Resolves to null when signed
-   * out, and rejects when the refresh gets no answer.
+   * Refreshes a token that is about to expire. Resolves to null when signed out
+   * before or during the call, and rejects when the refresh gets no answer.
    */
   getAccessToken(): Promise<string | null>;
   /** Replaces a token that the server refused. Resolves to null if its session has ended. */
@@ -58,7 +58,8 @@ export function createTokenStore({
   async function clearTokens() {
     const removedTokens = tokens;
     tokens = null;
-    await secureStorage.removeItem(TOKENS_KEY);
+    // A keychain failure must not keep the account's data on the screen.
+    await Promise.allSettled([secureStorage.removeItem(TOKENS_KEY)]);
     return removedTokens;
   }
 
@@ -70,6 +71,11 @@ export function createTokenStore({
 
   function getUserId() {
     return tokens && decodeClaims(tokens.accessToken).sub;
+  }
+
+  /** A request must not be sent in the name of whoever has signed in since it began. */
+  function getAccessTokenOfUser(userId: string | null) {
+    return tokens && getUserId() === userId ? tokens.accessToken : null;
   }
 
   /** Resolves to null when the server refuses `refreshToken`. */
@@ -114,20 +120,18 @@ export function createTokenStore({
     },
 
     async getAccessToken() {
+      const userId = getUserId();
       if (tokens && isAboutToExpire(tokens.accessToken)) {
         await refreshTokens(tokens);
       }
-      return tokens?.accessToken ?? null;
+      return getAccessTokenOfUser(userId);
     },
 
     async renewAccessToken(refusedToken) {
       if (tokens?.accessToken === refusedToken) {
         await refreshTokens(tokens);
       }
-      // A request must not be repeated in the name of whoever signed in since.
-      return tokens && getUserId() === decodeClaims(refusedToken).sub
-        ? tokens.accessToken
-        : null;
+      return getAccessTokenOfUser(decodeClaims(refusedToken).sub);
     },
   };
 }

@@ -5,14 +5,10 @@ import { buildCalendarEvent } from './calendar-event';
 const { t } = createI18n('en');
 const link = 'https://gremio.test/s/BR-1042';
 
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['2027-03-22T09:00:00+01:00', '2027-03-22T08:00:00.000Z'],
   ['2027-03-30T09:00:00+02:00', '2027-03-30T07:00:00.000Z'],
 ])('in January, %s starts at %s', (startAt, expected) => {
-  jest.useFakeTimers({ now: new Date('2027-01-10T12:00:00Z') });
-
   const event = buildCalendarEvent(
     { seminar: buildSeminar({ startAt }) },
     link,

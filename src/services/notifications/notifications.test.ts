@@ -1,26 +1,27 @@
-import { act } from '@testing-library/react-native';
-
 import {
   buildBooking,
   buildProfile,
   buildSeminar,
   buildUpdatedAt,
 } from '../../../test/builders';
+import { startTestStore } from '../../../test/create-test-store';
 import { createFakePushGateway } from '../../../test/fakes/fake-push-gateway';
 import { createFakeServer } from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
+import { flushReplies } from '../../../test/flush-replies';
 import { buildNotice, replyWithNotices } from '../../../test/notice-builders';
-import { flushReplies, renderApp } from '../../../test/render-app';
+import { createI18n } from '../../i18n/i18n';
 import { resyncRequested } from '../../redux/lifecycle-actions';
 import { bookingsApi } from '../api/bookings-api';
 import { runBackgroundSync } from './background-sync';
+import { buildReminders } from './reminders';
 
 const startAt = '2099-03-10T08:00:00.000Z';
 
-function renderWithPermission(options = {}) {
+function startWithPermission(options = {}) {
   const services = createFakeServices();
   services.permissions.statuses.notifications = 'granted';
-  return renderApp({ tab: 'More', isSignedIn: true, services, ...options });
+  return startTestStore({ isSignedIn: true, services, ...options });
 }
 
 function buildBookedSeminar(seminarOverrides = {}, overrides = {}) {
@@ -49,7 +50,7 @@ function listShownTitles(services) {
 
 describe('start reminders', () => {
   test('an in-person seminar gets one, a day before', async () => {
-    const { services } = await renderWithPermission({
+    const { services } = await startWithPermission({
       replies: { 'GET /bookings/mine': [buildBookedSeminar()] },
     });
 
@@ -57,7 +58,7 @@ describe('start reminders', () => {
   });
 
   test('an online seminar gets another, 15 minutes before', async () => {
-    const { services } = await renderWithPermission({
+    const { services } = await startWithPermission({
       replies: {
         'GET /bookings/mine': [buildBookedSeminar({ format: 'online' })],
       },
@@ -70,7 +71,7 @@ describe('start reminders', () => {
   });
 
   test('a reservation gets none', async () => {
-    const { services } = await renderWithPermission({
+    const { services } = await startWithPermission({
       replies: {
         'GET /bookings/mine': [buildBookedSeminar({}, { status: 'reserved' })],
       },
@@ -80,7 +81,7 @@ describe('start reminders', () => {
   });
 
   test('none is scheduled while they are switched off', async () => {
-    const { services } = await renderWithPermission({
+    const { services } = await startWithPermission({
       replies: {
         'GET /me': buildProfile({ notifyStart: false }),
         'GET /bookings/mine': [buildBookedSeminar()],
@@ -90,30 +91,58 @@ describe('start reminders', () => {
     expect(services.notifications.scheduled).toEqual([]);
   });
 
-  test('a seminar that moves by a week has one at the new time only', async () => {
-    const { services, server } = await renderWithPermission({
-      replies: { 'GET /bookings/mine': [buildBookedSeminar()] },
-    });
-    const movedBooking = buildBookedSeminar({
-      startAt: '2099-03-17T08:00:00.000Z',
-      endAt: '2099-03-19T12:00:00.000Z',
-      updatedAt: buildUpdatedAt(2),
-    });
-    server.reply({ 'GET /bookings/mine': [movedBooking] });
+  test.each([
+    [
+      'a background fetch',
+      ({ services }) => services.backgroundFetch.runTasks(),
+    ],
+    [
+      'its notice',
+      ({ server, socket }) => {
+        server.reply(replyWithNotices([buildNotice({ kind: 'seminarMoved' })]));
+        socket.send('notification:created', { id: 'notice-1' });
+      },
+    ],
+  ])(
+    'a seminar that moves by a week has one at the new time only, after %s',
+    async (_name, trigger) => {
+      const context = await startWithPermission({
+        replies: { 'GET /bookings/mine': [buildBookedSeminar()] },
+      });
+      const movedBooking = buildBookedSeminar({
+        startAt: '2099-03-17T08:00:00.000Z',
+        endAt: '2099-03-19T12:00:00.000Z',
+        updatedAt: buildUpdatedAt(2),
+      });
+      context.server.reply({ 'GET /bookings/mine': [movedBooking] });
 
-    await act(() => services.backgroundFetch.runTasks());
+      await trigger(context);
+      await flushReplies();
 
-    expect(listTriggerTimes(services)).toEqual(['2099-03-16T08:00:00.000Z']);
+      expect(listTriggerTimes(context.services)).toEqual([
+        '2099-03-16T08:00:00.000Z',
+      ]);
+    },
+  );
+
+  test('each start time has an id of its own', () => {
+    const bookings = [startAt, '2099-03-09T08:00:00.000Z'].map(time =>
+      buildBookedSeminar({ startAt: time }),
+    );
+
+    const [first, second] = buildReminders(bookings, 'en', createI18n('en').t);
+
+    expect(first.id).not.toBe(second.id);
   });
 });
 
 describe('server notices', () => {
   test('a socket event shows the new notice', async () => {
-    const { services, server, socket } = await renderWithPermission();
+    const { services, server, socket } = await startWithPermission();
     const notice = buildNotice({ kind: 'media', channel: 'media' });
     server.reply(replyWithNotices([notice]));
 
-    act(() => socket.send('notification:created', notice));
+    socket.send('notification:created', notice);
     await flushReplies();
 
     expect(listShownTitles(services)).toEqual([
@@ -122,14 +151,12 @@ describe('server notices', () => {
   });
 
   test('concurrent catch-ups show a notice once', async () => {
-    const { services, server, store } = await renderWithPermission();
+    const { services, server, store } = await startWithPermission();
     const showSpy = jest.spyOn(services.notifications, 'show');
     server.reply(replyWithNotices([buildNotice()]));
 
-    act(() => {
-      store.dispatch(resyncRequested());
-      store.dispatch(resyncRequested());
-    });
+    store.dispatch(resyncRequested());
+    store.dispatch(resyncRequested());
     await flushReplies();
 
     expect(showSpy).toHaveBeenCalledTimes(1);
@@ -144,7 +171,7 @@ describe('server notices', () => {
     ['of a channel that is switched off', { kind: 'media', channel: 'media' }],
   ])('a notice %s is not shown', async (_description, overrides) => {
     const pushGateway = createFakePushGateway(null);
-    const { services } = await renderWithPermission({
+    const { services } = await startWithPermission({
       pushGateway,
       replies: { 'GET /me': buildProfile({ notifyMedia: false }) },
     });
@@ -158,7 +185,7 @@ describe('server notices', () => {
   });
 
   test("the gateway's token is sent to the account", async () => {
-    const { server } = await renderWithPermission({
+    const { server } = await startWithPermission({
       pushGateway: createFakePushGateway('device-token'),
       replies: { 'PUT /me': buildProfile() },
     });
@@ -169,7 +196,7 @@ describe('server notices', () => {
   });
 
   test('the headless task shows what arrived while the app was closed', async () => {
-    const { services, store } = await renderWithPermission();
+    const { services, store } = await startWithPermission();
     await store.close();
     const server = createFakeServer();
     server.reply({
@@ -186,21 +213,18 @@ describe('server notices', () => {
 
 describe('the permission', () => {
   test('is not requested at launch', async () => {
-    const { services } = await renderApp({ tab: 'More', isSignedIn: true });
+    const { services } = await startTestStore({ isSignedIn: true });
 
     expect(services.permissions.statuses.notifications).toBe('undetermined');
   });
 
   test('is requested after the first booking', async () => {
-    const { services, store } = await renderApp({
-      tab: 'More',
+    const { services, store } = await startTestStore({
       isSignedIn: true,
       replies: { 'POST /bookings': buildBooking() },
     });
 
-    await act(async () =>
-      store.dispatch(bookingsApi.endpoints.createBooking.initiate({})),
-    );
+    await store.dispatch(bookingsApi.endpoints.createBooking.initiate({}));
 
     expect(services.permissions.statuses.notifications).toBe('granted');
   });

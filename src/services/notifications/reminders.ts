@@ -41,7 +41,7 @@ export function buildReminders(
     .flatMap(({ id, seminar }) =>
       listReminderTimes(seminar).map(({ kind, triggerAt }) => ({
         ...formatNotice({ kind, seminar }, language, t),
-        id: `${kind}-${id}`,
+        id: `${kind}-${id}-${triggerAt.getTime()}`,
         channel: 'start',
         seminarId: seminar.id,
         triggerAt,

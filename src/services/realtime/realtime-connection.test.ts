@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { buildTokens } from '../../../test/builders';
 import { startTestStore } from '../../../test/create-test-store';
 import { fail } from '../../../test/fakes/fake-server';
-import { flushReplies } from '../../../test/render-app';
+import { flushReplies } from '../../../test/flush-replies';
 import {
   selectHasSessionExpired,
   selectIsSignedIn,
@@ -110,4 +110,28 @@ test('names at most 200 seminars, the open one among them', async () => {
 
   expect(socket.getSubscribedSeminarIds()).toHaveLength(200);
   expect(socket.getSubscribedSeminarIds()).toContain('open');
+});
+
+test('sends nothing when a subscription adds no seminar', async () => {
+  const { store, socket } = await startTestStore();
+  subscribeToSeminars(store, ['a', 'b']);
+  await flushReplies();
+  await socket.accept();
+
+  subscribeToSeminars(store, ['b']);
+  await flushReplies();
+
+  expect(socket.countSentEvents()).toBe(1);
+});
+
+test('names the seminars again after reconnecting', async () => {
+  const { store, socket } = await startTestStore();
+  subscribeToSeminars(store, ['a']);
+  await flushReplies();
+  await socket.accept();
+
+  socket.drop();
+  await socket.accept();
+
+  expect(socket.countSentEvents()).toBe(2);
 });

@@ -45,6 +45,7 @@ export function createRealtimeConnection({
 }: RealtimeOptions): RealtimeConnection {
   let isOpen = false;
   let sentToken: string | null = null;
+  let sentSeminarIds: string[] = [];
   let refusalCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -64,8 +65,11 @@ export function createRealtimeConnection({
   const seminarSubscriptions = createSeminarSubscriptions(sendSeminarIds);
 
   function sendSeminarIds() {
-    if (socket.connected) {
-      socket.emit('seminars:subscribe', seminarSubscriptions.listSeminarIds());
+    const seminarIds = seminarSubscriptions.listSeminarIds().sort();
+    // Scrolling changes the rows' subscriptions constantly, and seldom their union.
+    if (socket.connected && seminarIds.join() !== sentSeminarIds.join()) {
+      sentSeminarIds = seminarIds;
+      socket.emit('seminars:subscribe', seminarIds);
     }
   }
 
@@ -101,6 +105,7 @@ export function createRealtimeConnection({
   socket.on('connect', () => {
     refusalCount = 0;
     clearTimeout(retryTimer);
+    sentSeminarIds = [];
     sendSeminarIds();
     dispatch(resyncRequested());
   });

@@ -29,7 +29,7 @@ export function createSeminarSubscriptions(onChange: () => void) {
       };
     },
 
-    /** Beyond the limit, short lists win, so that a long one never displaces an open seminar. */
+    /** Beyond the limit, short lists win, so that a long one never displaces an open seminar or a visible row. */
     listSeminarIds(): string[] {
       const seminarIds = subscriptions
         .map(subscription => subscription.seminarIds)

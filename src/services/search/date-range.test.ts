@@ -2,9 +2,7 @@ import { createI18n } from '../../i18n/i18n';
 import { formatDateRange, resolveDateRange, setDateBound } from './date-range';
 
 // Already 30 November in Berlin.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2026-11-29T23:30:00Z') }));
-afterEach(() => jest.useRealTimers());
-
+beforeEach(() => jest.setSystemTime(new Date('2026-11-29T23:30:00Z')));
 test('a preset runs from the Berlin date and ends within a shorter month', () => {
   expect(resolveDateRange({ monthCount: 3 })).toEqual({
     from: '2026-11-30',

@@ -9,7 +9,7 @@ import {
   fail,
   noResponse,
 } from '../../../test/fakes/fake-server';
-import { flushReplies } from '../../../test/render-app';
+import { flushReplies } from '../../../test/flush-replies';
 import { resyncRequested } from '../../redux/lifecycle-actions';
 import {
   selectWatchedSeminarIds,
@@ -17,7 +17,7 @@ import {
   seminarUnwatched,
   seminarWatched,
 } from '../../redux/slices/watchlist-slice';
-import { signIn, signOut } from '../auth/session-thunks';
+import { registerAccount, signIn, signOut } from '../auth/session-thunks';
 import { MAX_WATCHLIST_SIZE } from './watchlist-rules';
 
 const watch = id => seminarWatched(buildSeminar({ id }));
@@ -68,6 +68,15 @@ describe('signed out', () => {
 
     expect(listLocalIds()).toEqual(['a', 'b', 'c']);
     expect(accountIds).toEqual(new Set(['a', 'b', 'c']));
+  });
+
+  test('registering moves the list into the new account', async () => {
+    const { accountIds, dispatchAll, server } = await setUpWatchlist([], {});
+    server.reply({ 'POST /auth/register': buildTokens() });
+
+    await dispatchAll(watch('a'), watch('b'), registerAccount({}));
+
+    expect(accountIds).toEqual(new Set(['a', 'b']));
   });
 
   test('a removal does not reach the account that signs in later', async () => {

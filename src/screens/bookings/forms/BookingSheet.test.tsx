@@ -6,8 +6,8 @@ import {
   buildUpdatedAt,
 } from '../../../../test/builders';
 import { fail } from '../../../../test/fakes/fake-server';
+import { flushReplies } from '../../../../test/flush-replies';
 import { pressControl } from '../../../../test/form-input';
-import { flushReplies } from '../../../../test/render-app';
 import { renderSeminar } from '../../../../test/render-seminar';
 
 const createRoute = 'POST /bookings';

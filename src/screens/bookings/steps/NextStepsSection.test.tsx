@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBooking, buildUpdatedAt } from '../../../../test/builders';
 import { createDeferredReply, fail } from '../../../../test/fakes/fake-server';
+import { flushReplies } from '../../../../test/flush-replies';
 import { pressControl } from '../../../../test/form-input';
-import { flushReplies } from '../../../../test/render-app';
 import { renderSeminar } from '../../../../test/render-seminar';
 
 const updateRoute = 'PATCH /bookings/booking-1';

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildSeminar, buildSeminarPage } from '../../../../test/builders';
 import { fail } from '../../../../test/fakes/fake-server';
+import { flushReplies } from '../../../../test/flush-replies';
 import { pressControl } from '../../../../test/form-input';
-import { flushReplies, renderApp } from '../../../../test/render-app';
+import { renderApp } from '../../../../test/render-app';
 import { searchRestrictedToVenue } from '../../../redux/slices/search-slice';
 import { resolveDateRange } from '../../../services/search/date-range';
 
