@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+
 import { flushReplies } from './flush-replies';
 
 /** Types each text into the field with that label, and leaves the field. */

@@ -6,14 +6,14 @@ import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-ran
 
 import type { Language } from '../i18n/language';
 
-const seminarTimeZone = 'Europe/Berlin';
+const SEMINAR_TIME_ZONE = 'Europe/Berlin';
 
 /** Returns `time` in the zone of all seminars. A date without a time is midnight there. */
 export function toBerlinTime(
   time: MomentInput,
   language: Language = 'en',
 ): Moment {
-  return moment.tz(time, seminarTimeZone).locale(language);
+  return moment.tz(time, SEMINAR_TIME_ZONE).locale(language);
 }
 
 /** Returns the calendar date of `time` in Berlin as YYYY-MM-DD. */

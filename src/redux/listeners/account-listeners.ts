@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { accountApi } from '../../services/api/account-api';
 import { bookingsApi } from '../../services/api/bookings-api';
+import { UNTRACKED } from '../../services/api/request-options';
 import { appStarted } from '../lifecycle-actions';
 import { selectIsSignedIn, signedIn, signedOut } from '../slices/session-slice';
 import {
@@ -19,7 +20,7 @@ function sendLanguage(): AppThunk {
     const language = selectLanguage(getState(), services.locale);
     const profile = getProfile.select()(getState()).data;
     if (profile && profile.language !== language) {
-      dispatch(updateProfile.initiate({ language }, { track: false }));
+      dispatch(updateProfile.initiate({ language }, UNTRACKED));
     }
   };
 }

@@ -3,6 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import type { PushGateway } from '../../platform/push-gateway';
 import { accountApi } from '../../services/api/account-api';
 import { bookingsApi, selectMyBookings } from '../../services/api/bookings-api';
+import { UNTRACKED } from '../../services/api/request-options';
 import { syncNotifications } from '../../services/notifications/notification-sync';
 import {
   configureChannels,
@@ -25,7 +26,7 @@ function sendPushToken(pushGateway: PushGateway): AppThunk<Promise<void>> {
       dispatch(
         accountApi.endpoints.updateProfile.initiate(
           { pushToken },
-          { track: false },
+          UNTRACKED,
         ),
       );
     }

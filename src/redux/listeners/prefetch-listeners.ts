@@ -4,6 +4,7 @@ import { isOfflineError } from '../../services/api/api-error';
 import { selectMyBookings } from '../../services/api/bookings-api';
 import { catalogueApi } from '../../services/api/catalogue-api';
 import { isNewer } from '../../services/api/record-versions';
+import { FETCH_ONCE } from '../../services/api/request-options';
 import type { SeminarSummary } from '../../services/api/types';
 import { isActive } from '../../services/bookings/booking-rules';
 import { partitionWatchlist } from '../../services/watchlist/watchlist-rules';
@@ -55,10 +56,7 @@ export function registerPrefetchListeners(
         if (!selectHasCurrentDetail(getState(), seminar)) {
           const { error } = await pause(
             dispatch(
-              getSeminar.initiate(seminar.id, {
-                subscribe: false,
-                forceRefetch: true,
-              }),
+              getSeminar.initiate(seminar.id, FETCH_ONCE),
             ),
           );
           if (isOfflineError(error)) {

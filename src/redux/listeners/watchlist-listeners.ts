@@ -1,12 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
+import { FETCH_ONCE } from '../../services/api/request-options';
 import { watchlistSyncApi } from '../../services/watchlist/watchlist-sync';
 import { appStarted, resyncRequested } from '../lifecycle-actions';
 import { selectIsSignedIn, signedIn } from '../slices/session-slice';
 import { seminarUnwatched, seminarWatched } from '../slices/watchlist-slice';
 import type { AppStartListening, RootState } from '../types';
-
-const BACKGROUND_FETCH = { subscribe: false, forceRefetch: true };
 
 const { synchronizeWatchlist } = watchlistSyncApi.endpoints;
 
@@ -33,7 +32,7 @@ export function registerWatchlistListeners(
       if (selectIsSynchronizing(getState())) {
         await condition((_nextAction, state) => !selectIsSynchronizing(state));
       }
-      dispatch(synchronizeWatchlist.initiate(undefined, BACKGROUND_FETCH));
+      dispatch(synchronizeWatchlist.initiate(undefined, FETCH_ONCE));
     },
   });
 }

@@ -10,7 +10,7 @@ import { seminarUpdated } from '../../services/realtime/realtime-actions';
 import { seminarsReceived } from './seminar-summaries-slice';
 import { signedIn, signedOut } from './session-slice';
 
-export type WatchlistChange = 'add' | 'remove';
+type WatchlistChange = 'add' | 'remove';
 
 type ChangesBySeminarId = Record<string, WatchlistChange>;
 

@@ -5,7 +5,7 @@ import type { Coordinates } from '../../platform/geolocation';
 import { useServices } from '../../platform/ServicesProvider';
 import {
   findPostcodeLocation,
-  postcodeLength,
+  POSTCODE_LENGTH,
   type PostcodeLocation,
 } from '../../services/geo/postcodes';
 
@@ -42,9 +42,9 @@ export function useSearchCenter(): SearchCenter {
 
   function changePostcode(text: string) {
     // A pasted postcode often comes as "D-50667" or "50667 Köln".
-    const digits = text.replace(/\D/g, '').slice(0, postcodeLength);
+    const digits = text.replace(/\D/g, '').slice(0, POSTCODE_LENGTH);
     const isUnknown =
-      digits.length === postcodeLength && !findPostcodeLocation(digits);
+      digits.length === POSTCODE_LENGTH && !findPostcodeLocation(digits);
     latestRequestId.current += 1;
     setPostcode(digits);
     setPosition(null);
@@ -53,7 +53,7 @@ export function useSearchCenter(): SearchCenter {
   }
 
   function submitPostcode() {
-    if (postcode !== '' && postcode.length < postcodeLength) {
+    if (postcode !== '' && postcode.length < POSTCODE_LENGTH) {
       setProblem('incompletePostcode');
     }
   }

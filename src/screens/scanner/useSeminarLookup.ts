@@ -10,6 +10,7 @@ import { selectWatchedSeminars } from '../../redux/slices/watchlist-slice';
 import type { AppThunk } from '../../redux/types';
 import { catalogueApi } from '../../services/api/catalogue-api';
 import { getErrorText } from '../../services/api/error-text';
+import { FETCH_ONCE } from '../../services/api/request-options';
 import { extractSeminarCode } from '../../services/catalogue/seminar-code';
 
 /** Needs no request for a seminar that is stored on the phone. Rejects with an `ApiError`. */
@@ -22,10 +23,7 @@ function findSeminarId(code: string): AppThunk<Promise<string>> {
     if (storedId) {
       return storedId;
     }
-    const request = catalogueApi.endpoints.getSeminarByCode.initiate(code, {
-      subscribe: false,
-      forceRefetch: true,
-    });
+    const request = catalogueApi.endpoints.getSeminarByCode.initiate(code, FETCH_ONCE);
     return (await dispatch(request).unwrap()).id;
   };
 }

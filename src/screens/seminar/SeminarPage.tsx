@@ -19,7 +19,7 @@ import { api } from '../../services/api/api';
 import type { SeminarSummary } from '../../services/api/types';
 import { findSeminarBooking } from '../../services/bookings/booking-rules';
 import { formatStatusHint } from '../../services/bookings/booking-texts';
-import { isOver } from '../../services/catalogue/seminar-facts';
+import { isOver } from '../../services/catalogue/availability';
 import { AddToCalendarButton } from '../bookings/actions/AddToCalendarButton';
 import { BookingSheet } from '../bookings/forms/BookingSheet';
 import { useStatusAnnouncements } from '../bookings/useStatusAnnouncements';

@@ -6,7 +6,7 @@ import { useLiveSeminar } from '../../hooks/useLiveSeminar';
 import { useAppDispatch } from '../../redux/hooks';
 import { seminarsReceived } from '../../redux/slices/seminar-summaries-slice';
 import type { SeminarSummary } from '../../services/api/types';
-import { isPastOrCancelled } from '../../services/watchlist/watchlist-rules';
+import { isOver } from '../../services/catalogue/availability';
 import { WatchlistButton } from './WatchlistButton';
 
 interface WatchableSeminarCardProps {
@@ -36,7 +36,7 @@ export const WatchableSeminarCard = memo(function WatchableSeminarCardContent({
     <SeminarCard
       seminar={seminar}
       onPress={openSeminar}
-      isGreyedOut={isPastOrCancelled(seminar)}
+      isGreyedOut={isOver(seminar)}
       accessory={<WatchlistButton seminar={seminar} variant="plain" />}
     />
   );

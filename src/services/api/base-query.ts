@@ -11,7 +11,7 @@ import {
 } from './api-error';
 import { sendAuthorizedRequest } from './http-client';
 
-export type ApiRequest = Pick<
+type ApiRequest = Pick<
   AxiosRequestConfig,
   'url' | 'method' | 'params' | 'data' | 'timeout'
 >;

@@ -3,6 +3,7 @@ import type { AppThunk } from '../../redux/types';
 import { toApiError } from '../api/api-error';
 import { authApi } from '../api/auth-api';
 import { toAuthorizationHeaders } from '../api/http-client';
+import { UNTRACKED } from '../api/request-options';
 import type {
   Credentials,
   Registration,
@@ -11,8 +12,7 @@ import type {
 } from '../api/types';
 import { decodeClaims } from './token-store';
 
-// Each thunk rejects with an `ApiError`. `track: false` keeps the tokens out of the state.
-const UNTRACKED = { track: false };
+// Each thunk rejects with an `ApiError`. `UNTRACKED` keeps the tokens out of the state.
 
 function startSession(tokens: TokenPair): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStore }) => {

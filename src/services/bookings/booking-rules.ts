@@ -1,7 +1,6 @@
 import { toBerlinDate } from '../../utils/berlin-time';
 import type { Booking, BookingStatus, SeminarSummary } from '../api/types';
-import { acceptsBookings } from '../catalogue/availability';
-import { isOver } from '../catalogue/seminar-facts';
+import { acceptsBookings, isOver } from '../catalogue/availability';
 
 export function isFirmStatus(status: BookingStatus): boolean {
   return status === 'pendingConfirmation' || status === 'booked';

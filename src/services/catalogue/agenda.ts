@@ -6,16 +6,16 @@ export interface AgendaItem {
   text: string;
 }
 
-const dayPrefixPattern = /^(?:Day|Tag)\s+(\d{1,2})\s*(?:[:–—]|-(?!\d)|$)\s*/i;
-const timePrefixPattern =
+const DAY_PREFIX_PATTERN = /^(?:Day|Tag)\s+(\d{1,2})\s*(?:[:–—]|-(?!\d)|$)\s*/i;
+const TIME_PREFIX_PATTERN =
   /^(\d{1,2}:\d{2}(?:\s*[–-]\s*\d{1,2}:\d{2})?)(?:\s*Uhr\b)?(?:[\s:–—-]+|$)/;
 
 function parseLine(line: string): AgendaItem {
-  const dayMatch = dayPrefixPattern.exec(line);
+  const dayMatch = DAY_PREFIX_PATTERN.exec(line);
   if (dayMatch) {
     return { day: Number(dayMatch[1]), text: line.slice(dayMatch[0].length) };
   }
-  const timeMatch = timePrefixPattern.exec(line);
+  const timeMatch = TIME_PREFIX_PATTERN.exec(line);
   if (timeMatch) {
     return {
       time: timeMatch[1]?.replace(/\s*[–-]\s*/, '–'),

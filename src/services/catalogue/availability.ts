@@ -4,7 +4,7 @@ import type { SeminarSummary } from '../api/types';
 export type Availability =
   'free' | 'few' | 'full' | 'started' | 'past' | 'cancelled';
 
-const fewSeatsLimit = 3;
+const FEW_SEATS_LIMIT = 3;
 
 export const availabilityTones: Record<Availability, Tone> = {
   free: 'success',
@@ -29,10 +29,15 @@ export function getAvailability(seminar: SeminarSummary): Availability {
   if (seminar.freePlaces === 0) {
     return 'full';
   }
-  return seminar.freePlaces <= fewSeatsLimit ? 'few' : 'free';
+  return seminar.freePlaces <= FEW_SEATS_LIMIT ? 'few' : 'free';
 }
 
 /** Returns whether the seminar takes a reservation, a booking or a waitlist entry. */
 export function acceptsBookings(seminar: SeminarSummary): boolean {
   return ['free', 'few', 'full'].includes(getAvailability(seminar));
+}
+
+/** Returns whether the seminar has ended or was cancelled. */
+export function isOver(seminar: SeminarSummary): boolean {
+  return ['past', 'cancelled'].includes(getAvailability(seminar));
 }

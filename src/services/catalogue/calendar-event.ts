@@ -2,8 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { CalendarEvent } from '../../platform/calendar';
 import type { SeminarSummary } from '../api/types';
-import { formatOneLineAddress } from './seminar-facts';
-import { formatLocation } from './seminar-texts';
+import { formatLocation, formatOneLineAddress } from './seminar-texts';
 
 /** A seminar, with the details of its location as far as they are known to the user. */
 export interface CalendarSource {

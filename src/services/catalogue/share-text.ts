@@ -3,8 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Language } from '../../i18n/language';
 import { formatLongDateRange } from '../../utils/date-format';
 import type { SeminarSummary } from '../api/types';
-import { formatStartAndEnd } from './seminar-facts';
-import { formatLocation } from './seminar-texts';
+import { formatLocation, formatStartAndEnd } from './seminar-texts';
 
 /** The link opens the app where it is installed, and a landing page elsewhere. */
 export function buildSeminarLink(apiBaseUrl: string, code: string): string {

@@ -3,6 +3,7 @@ import { DownloadError, type StoredFile } from '../../platform/files';
 import type { AppThunk } from '../../redux/types';
 import { type ApiError, isOfflineError } from '../api/api-error';
 import { attendanceApi } from '../api/attendance-api';
+import { FETCH_ONCE } from '../api/request-options';
 import { getAuthorizationHeaders } from '../auth/session-thunks';
 
 type PdfSource = StackParamList['PdfViewer']['source'];
@@ -51,10 +52,7 @@ function loadFlipchart(
     }
     // The signed URL in the cached list may have expired.
     const mediaList = await dispatch(
-      attendanceApi.endpoints.getMedia.initiate(seminarId, {
-        forceRefetch: true,
-        subscribe: false,
-      }),
+      attendanceApi.endpoints.getMedia.initiate(seminarId, FETCH_ONCE),
     ).unwrap();
     const url = mediaList.find(({ id }) => id === mediaId)?.url;
     if (!url) {

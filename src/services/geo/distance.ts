@@ -1,7 +1,7 @@
 import type { Coordinates } from '../../platform/geolocation';
 import type { MapCircle } from '../../platform/map';
 
-const meanEarthRadiusKm = 6371.0088;
+const MEAN_EARTH_RADIUS_KM = 6371.0088;
 
 export type WithDistance<Location> = Location & { distanceKm: number };
 
@@ -20,7 +20,7 @@ export function calculateDistanceKm(
       Math.cos(convertToRadians(to.lat)) *
       Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
   // Rounding can push the value above 1 for antipodal points.
-  return 2 * meanEarthRadiusKm * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+  return 2 * MEAN_EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
 /** Returns the `locations` inside the circle or on its edge, nearest first. */

@@ -2,8 +2,8 @@
 import postcodeData from '../../../data/postcodes.json';
 import type { Coordinates } from '../../platform/geolocation';
 
-export const postcodeLength = 5;
-const prefixLength = 3;
+export const POSTCODE_LENGTH = 5;
+const PREFIX_LENGTH = 3;
 const recordsByPrefix: Record<string, string> = postcodeData;
 
 export interface PostcodeLocation extends Coordinates {
@@ -19,15 +19,15 @@ export interface PostcodeLocation extends Coordinates {
 export function findPostcodeLocation(
   postcode: string,
 ): PostcodeLocation | null {
-  if (postcode.length !== postcodeLength || /\D/.test(postcode)) {
+  if (postcode.length !== POSTCODE_LENGTH || /\D/.test(postcode)) {
     return null;
   }
-  const records = recordsByPrefix[postcode.slice(0, prefixLength)];
+  const records = recordsByPrefix[postcode.slice(0, PREFIX_LENGTH)];
   if (!records) {
     return null;
   }
 
-  const requestedSuffix = Number(postcode.slice(prefixLength));
+  const requestedSuffix = Number(postcode.slice(PREFIX_LENGTH));
   const { offset, ...location } = records
     .split('|')
     .map(record => {

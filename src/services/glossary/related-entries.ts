@@ -1,7 +1,7 @@
 import type { GlossaryEntry } from './entries';
 
 // A term such as "works council" occurs in so many definitions that it is no useful link.
-const maxMentionShare = 0.15;
+const MAX_MENTION_SHARE = 0.15;
 
 /** Returns the other entries whose term occurs in the definition of `entry`. */
 export function findRelatedEntries(
@@ -18,7 +18,7 @@ export function findRelatedEntries(
       return false;
     }
     const mentionCount = definitions.filter(text => text.includes(name)).length;
-    return mentionCount <= entries.length * maxMentionShare;
+    return mentionCount <= entries.length * MAX_MENTION_SHARE;
   });
 }
 

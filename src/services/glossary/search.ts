@@ -11,9 +11,9 @@ interface SearchRecord {
 }
 
 const nameFields = ['term', 'translation'] as const;
-const lettersPerTypingError = 5;
+const LETTERS_PER_TYPING_ERROR = 5;
 // Each permitted error costs Fuse another pass over every name.
-const maxTypingErrorCount = 2;
+const MAX_TYPING_ERROR_COUNT = 2;
 
 /** Drops the spaces too, since people split and join compounds freely. */
 function foldName(name: string): string {
@@ -38,8 +38,8 @@ function findSimilarNames(
   name: string,
 ): SearchRecord[] {
   const errorCount = Math.min(
-    Math.floor(name.length / lettersPerTypingError),
-    maxTypingErrorCount,
+    Math.floor(name.length / LETTERS_PER_TYPING_ERROR),
+    MAX_TYPING_ERROR_COUNT,
   );
   const candidates = records.filter(record =>
     nameFields.some(field => record[field].length >= name.length - errorCount),

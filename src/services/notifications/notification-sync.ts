@@ -2,6 +2,7 @@ import { selectIsSignedIn } from '../../redux/slices/session-slice';
 import type { AppThunk } from '../../redux/types';
 import { accountApi } from '../api/account-api';
 import { bookingsApi } from '../api/bookings-api';
+import { FETCH_ONCE } from '../api/request-options';
 import {
   fetchNewNotices,
   scheduleReminders,
@@ -14,12 +15,11 @@ export function syncNotifications(): AppThunk<Promise<void>> {
     if (!selectIsSignedIn(getState())) {
       return;
     }
-    const options = { forceRefetch: true, subscribe: false };
     const [notices] = await Promise.all([
       dispatch(fetchNewNotices()),
-      dispatch(accountApi.endpoints.getProfile.initiate(undefined, options)),
+      dispatch(accountApi.endpoints.getProfile.initiate(undefined, FETCH_ONCE)),
       dispatch(
-        bookingsApi.endpoints.getMyBookings.initiate(undefined, options),
+        bookingsApi.endpoints.getMyBookings.initiate(undefined, FETCH_ONCE),
       ),
     ]);
     await Promise.all(notices.map(notice => dispatch(showNotice(notice))));

@@ -13,6 +13,7 @@ import type { AppThunk, RootState } from '../../redux/types';
 import { accountApi } from '../api/account-api';
 import { bookingsApi } from '../api/bookings-api';
 import { type Notice, notificationsApi } from '../api/notifications-api';
+import { UNTRACKED } from '../api/request-options';
 import { isChannelEnabled } from './channels';
 import { formatNotice } from './notice-texts';
 import { buildReminders } from './reminders';
@@ -57,9 +58,7 @@ export function fetchNewNotices(): AppThunk<Promise<Notice[]>> {
     }
     const cursor = selectNoticeCursor(getState());
     const { data: page } = await dispatch(
-      notificationsApi.endpoints.fetchNoticesAfter.initiate(cursor, {
-        track: false,
-      }),
+      notificationsApi.endpoints.fetchNoticesAfter.initiate(cursor, UNTRACKED),
     );
     if (!page || selectUserId(getState()) !== userId) {
       return [];

@@ -11,6 +11,7 @@ import {
 import type { AppDispatch, RootState } from '../../redux/types';
 import { api } from '../api/api';
 import { isApiError, toApiError } from '../api/api-error';
+import { UNTRACKED } from '../api/request-options';
 import { watchlistApi } from '../api/watchlist-api';
 import { MAX_WATCHLIST_SIZE } from './watchlist-rules';
 
@@ -20,8 +21,6 @@ interface SyncContext {
   /** Returns the response of `request`, or throws if the account has changed meanwhile. */
   awaitResponse<Data>(request: { unwrap(): Promise<Data> }): Promise<Data>;
 }
-
-const UNTRACKED = { track: false };
 
 const { fetchWatchlist, mergeWatchlist, removeWatchItem, lookUpSeminars } =
   watchlistApi.endpoints;

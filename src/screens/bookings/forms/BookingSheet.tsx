@@ -14,8 +14,7 @@ import type {
   SeminarSummary,
 } from '../../../services/api/types';
 import { needsOvernightStay } from '../../../services/bookings/booking-rules';
-import { formatFee } from '../../../services/catalogue/seminar-facts';
-import { formatLocation } from '../../../services/catalogue/seminar-texts';
+import { formatFee, formatLocation } from '../../../services/catalogue/seminar-texts';
 import { formatLongDateRange } from '../../../utils/date-format';
 import { CancellationTerms } from '../CancellationTerms';
 import { AnswerFields, type Answers } from './AnswerFields';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '../../../components/layout/Section';
 import { Text } from '../../../components/text/Text';
 import type { SeminarDetail } from '../../../services/api/types';
-import { isOver } from '../../../services/catalogue/seminar-facts';
+import { isOver } from '../../../services/catalogue/availability';
 import { AgendaSection } from './AgendaSection';
 import { HotelSection } from './HotelSection';
 import { OtherDatesSection } from './OtherDatesSection';

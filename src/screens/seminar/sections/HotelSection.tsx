@@ -14,7 +14,7 @@ import { useLanguage } from '../../../hooks/useLanguage';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useServices } from '../../../platform/ServicesProvider';
 import type { Schemas } from '../../../services/api/types';
-import { formatOneLineAddress } from '../../../services/catalogue/seminar-facts';
+import { formatOneLineAddress } from '../../../services/catalogue/seminar-texts';
 import { sizes, spacing } from '../../../themes/metrics';
 import { formatPrice } from '../../../utils/price-format';
 

@@ -14,20 +14,8 @@ import type { IconGlyph } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { Booking, SeminarSummary } from '../../../services/api/types';
-import {
-  type Availability,
-  availabilityTones,
-  getAvailability,
-} from '../../../services/catalogue/availability';
-import {
-  formatFee,
-  formatStartAndEnd,
-  isOver,
-} from '../../../services/catalogue/seminar-facts';
-import {
-  formatLocation,
-  labelTimeZone,
-} from '../../../services/catalogue/seminar-texts';
+import { availabilityTones, getAvailability, isOver, type Availability } from '../../../services/catalogue/availability';
+import { formatFee, formatLocation, formatStartAndEnd, labelTimeZone } from '../../../services/catalogue/seminar-texts';
 import { spacing } from '../../../themes/metrics';
 import { formatLongDateRange } from '../../../utils/date-format';
 
