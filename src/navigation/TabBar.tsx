@@ -71,6 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
+              style={styles.label}
             >
               {label}
             </Text>
@@ -84,7 +85,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = createThemedStyles(colors => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.bar,
@@ -94,7 +94,6 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 3,
     paddingVertical: 6,
     borderRadius: radii.card,
   },
@@ -106,5 +105,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
+  label: { paddingHorizontal: 6 },
   selectedPill: { backgroundColor: colors.successBackground },
 }));

@@ -1,8 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { act, render, screen } from '@testing-library/react-native';
 
+import { createTestStore } from '../../test/create-test-store';
 import { createFakeServices } from '../../test/fakes/fake-services';
 import { flushReplies } from '../../test/flush-replies';
 import { renderApp } from '../../test/render-app';
+import { AppProviders } from '../app/AppProviders';
+import { RootNavigator } from './RootNavigator';
 
 async function openLinks(urls) {
   const { services, navigation } = await renderApp();
@@ -27,6 +31,26 @@ test('the link that launched the app opens its seminar', async () => {
     name: 'SeminarDetail',
     params: { code: 'BR-1042' },
   });
+});
+
+test('a restart after a crash does not open the launch link again', async () => {
+  const { services, store } = await createTestStore();
+  services.deepLinks.getInitialUrl.mockResolvedValue(
+    'gremio://seminars/BR-1042',
+  );
+  const navigation = createNavigationContainerRef();
+  const buildApp = key => (
+    <AppProviders services={services} store={store}>
+      <RootNavigator key={key} ref={navigation} />
+    </AppProviders>
+  );
+  render(buildApp('crashed'));
+  await flushReplies();
+
+  screen.rerender(buildApp('restarted'));
+  await flushReplies();
+
+  expect(navigation.getCurrentRoute().name).toBe('Search');
 });
 
 test('a link opens above the seminar that is already open', async () => {

@@ -1,15 +1,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import { useToast } from '../components/states/Toast';
 import { useServices } from '../platform/ServicesProvider';
 import { extractSeminarCode } from '../services/catalogue/seminar-code';
 
+// A store lasts for one launch of the UI. The navigation also remounts after a
+// crash, and on Android one process can serve several launches.
+const launchedStores = new WeakSet<object>();
+
 /** Opens the seminar of the link that launched the app, and of each link received later. */
 export function useDeepLinks(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const store = useStore();
   const showToast = useToast();
   const { deepLinks, configuration } = useServices();
 
@@ -28,7 +34,10 @@ export function useDeepLinks(): void {
   });
 
   useEffect(() => {
-    deepLinks.getInitialUrl().then(url => url && openLink(url));
+    if (!launchedStores.has(store)) {
+      launchedStores.add(store);
+      deepLinks.getInitialUrl().then(url => url && openLink(url));
+    }
     return deepLinks.subscribe(url => openLink(url));
-  }, [deepLinks]);
+  }, [deepLinks, store]);
 }

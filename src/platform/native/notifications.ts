@@ -22,7 +22,10 @@ const MAX_SCHEDULED_COUNT = 50;
 /** On Android the library parses the title and the body as HTML. */
 function escapeAndroidHtml(text: string): string {
   return Platform.OS === 'android'
-    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>')
+    ? text
+        .replaceAll('&', '&amp;')
+        .replaceAll('<', '&lt;')
+        .replaceAll('\n', '<br>')
     : text;
 }
 
@@ -53,10 +56,14 @@ async function replaceTriggers(
 ): Promise<void> {
   const earliest = notifications
     .filter(isUpcoming)
-    .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
+    .sort(
+      (first, second) => first.triggerAt.getTime() - second.triggerAt.getTime(),
+    )
     .slice(0, MAX_SCHEDULED_COUNT);
   // Without the permission for exact alarms, Android delivers these late.
-  const overdue = notifications.filter(notification => !isUpcoming(notification));
+  const overdue = notifications.filter(
+    notification => !isUpcoming(notification),
+  );
   const keptIds = new Set([...overdue, ...earliest].map(({ id }) => id));
   // Cancelling only the stale ids keeps the others if the app is suspended midway.
   const staleIds = (await notifee.getTriggerNotificationIds()).filter(

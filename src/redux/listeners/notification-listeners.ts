@@ -24,10 +24,7 @@ function sendPushToken(pushGateway: PushGateway): AppThunk<Promise<void>> {
       selectIsSignedIn(getState()) && (await pushGateway.register());
     if (pushToken) {
       dispatch(
-        accountApi.endpoints.updateProfile.initiate(
-          { pushToken },
-          UNTRACKED,
-        ),
+        accountApi.endpoints.updateProfile.initiate({ pushToken }, UNTRACKED),
       );
     }
   };

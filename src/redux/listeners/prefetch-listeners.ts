@@ -55,9 +55,7 @@ export function registerPrefetchListeners(
       for (const seminar of selectSeminarsToPrefetch(getState())) {
         if (!selectHasCurrentDetail(getState(), seminar)) {
           const { error } = await pause(
-            dispatch(
-              getSeminar.initiate(seminar.id, FETCH_ONCE),
-            ),
+            dispatch(getSeminar.initiate(seminar.id, FETCH_ONCE)),
           );
           if (isOfflineError(error)) {
             return;

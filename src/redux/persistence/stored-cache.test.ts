@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import {
   buildBooking,
   buildSeminar,
@@ -134,6 +136,31 @@ test("signing out erases the account's data at once and keeps the catalogue", as
     'anna@example.org',
   );
   expect(isCached(context.store, 'opened')).toBe(true);
+});
+
+test("an account's cache that outlived the sign-out is not restored", async () => {
+  const { store, services } = await startTestStore({
+    isSignedIn: true,
+    replies: { 'GET /bookings/mine': [buildBooking()] },
+  });
+  await store.flush();
+  const accountCache = services.storage.items.get(CACHE_KEY);
+  await store.dispatch(signOut());
+  await store.flush();
+  services.storage.items.set(CACHE_KEY, accountCache);
+
+  const restarted = await createTestStore({ services });
+
+  expect(selectMyBookings(restarted.store.getState())).toEqual([]);
+});
+
+test('saves at once when the app enters the background', async () => {
+  const context = await startTestStore();
+  await openSeminar(context, 'opened');
+
+  AppState.addEventListener.mock.lastCall[1]('background');
+
+  expect(context.services.storage.items.get(CACHE_KEY)).toContain('opened');
 });
 
 test.each([

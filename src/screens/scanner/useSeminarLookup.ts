@@ -23,7 +23,10 @@ function findSeminarId(code: string): AppThunk<Promise<string>> {
     if (storedId) {
       return storedId;
     }
-    const request = catalogueApi.endpoints.getSeminarByCode.initiate(code, FETCH_ONCE);
+    const request = catalogueApi.endpoints.getSeminarByCode.initiate(
+      code,
+      FETCH_ONCE,
+    );
     return (await dispatch(request).unwrap()).id;
   };
 }

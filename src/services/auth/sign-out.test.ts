@@ -10,6 +10,10 @@ import { createTestStore } from '../../../test/create-test-store';
 import { createDeferredReply } from '../../../test/fakes/fake-server';
 import { createFakeServices } from '../../../test/fakes/fake-services';
 import { flushReplies } from '../../../test/flush-replies';
+import {
+  filtersChanged,
+  selectSearchFilters,
+} from '../../redux/slices/search-slice';
 import { selectIsSignedIn } from '../../redux/slices/session-slice';
 import { accountApi } from '../api/account-api';
 import { bookingsApi, selectMyBookings } from '../api/bookings-api';
@@ -100,6 +104,15 @@ test('signing out offline clears downloads and notifications', async () => {
   expect(selectIsSignedIn(store.getState())).toBe(false);
   expect(await services.files.find('export')).toBeNull();
   expect(clearNotifications).toHaveBeenCalled();
+});
+
+test('signing out resets the search filters', async () => {
+  const { store } = await createSession();
+  store.dispatch(filtersChanged({ text: 'Bullying' }));
+
+  await store.dispatch(signOut());
+
+  expect(selectSearchFilters(store.getState()).text).toBe('');
 });
 
 test('a restored backup without its tokens starts signed out', async () => {

@@ -1,5 +1,10 @@
 import { buildBooking, buildSeminar, buildTime } from '../../../test/builders';
-import { findSeminarBooking, listOverlappingBookings } from './booking-rules';
+import {
+  canBookNow,
+  canJoinOnline,
+  findSeminarBooking,
+  listOverlappingBookings,
+} from './booking-rules';
 
 test('a current booking takes precedence over a cancelled one', () => {
   const currentBooking = buildBooking({ reservedAt: buildTime(-9) });
@@ -22,4 +27,23 @@ test.each([
       buildSeminar({ startAt: buildTime(30, 8) }),
     ),
   ).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['reserved', true],
+  ['waitlisted', false],
+  ['pendingConfirmation', false],
+  ['booked', false],
+])('Book now for the status %s is %s', (status, expected) => {
+  expect(canBookNow(buildBooking({ status }))).toBe(expected);
+});
+
+test('an online seminar cannot be joined after its end', () => {
+  const booking = buildBooking({
+    status: 'booked',
+    onlineLink: 'https://meet.example/room',
+    seminar: buildSeminar({ startAt: buildTime(-2), endAt: buildTime(-1) }),
+  });
+
+  expect(canJoinOnline(booking)).toBe(false);
 });

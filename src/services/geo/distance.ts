@@ -20,7 +20,9 @@ export function calculateDistanceKm(
       Math.cos(convertToRadians(to.lat)) *
       Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
   // Rounding can push the value above 1 for antipodal points.
-  return 2 * MEAN_EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+  return (
+    2 * MEAN_EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)))
+  );
 }
 
 /** Returns the `locations` inside the circle or on its edge, nearest first. */

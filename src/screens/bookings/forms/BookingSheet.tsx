@@ -14,7 +14,10 @@ import type {
   SeminarSummary,
 } from '../../../services/api/types';
 import { needsOvernightStay } from '../../../services/bookings/booking-rules';
-import { formatFee, formatLocation } from '../../../services/catalogue/seminar-texts';
+import {
+  formatFee,
+  formatLocation,
+} from '../../../services/catalogue/seminar-texts';
 import { formatLongDateRange } from '../../../utils/date-format';
 import { CancellationTerms } from '../CancellationTerms';
 import { AnswerFields, type Answers } from './AnswerFields';

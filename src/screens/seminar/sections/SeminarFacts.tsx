@@ -14,8 +14,18 @@ import type { IconGlyph } from '../../../components/text/Icon';
 import { Text } from '../../../components/text/Text';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { Booking, SeminarSummary } from '../../../services/api/types';
-import { availabilityTones, getAvailability, isOver, type Availability } from '../../../services/catalogue/availability';
-import { formatFee, formatLocation, formatStartAndEnd, labelTimeZone } from '../../../services/catalogue/seminar-texts';
+import {
+  availabilityTones,
+  getAvailability,
+  isOver,
+  type Availability,
+} from '../../../services/catalogue/availability';
+import {
+  formatFee,
+  formatLocation,
+  formatStartAndEnd,
+  labelTimeZone,
+} from '../../../services/catalogue/seminar-texts';
 import { spacing } from '../../../themes/metrics';
 import { formatLongDateRange } from '../../../utils/date-format';
 
