@@ -2,6 +2,8 @@ import '@shopify/flash-list/jestSetup';
 
 import { format } from 'node:util';
 
+import { Dimensions } from 'react-native';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -10,6 +12,9 @@ jest.mock(
 jest.mock('react-native/Libraries/Modal/Modal', () =>
   jest.requireActual('./modal-mock'),
 );
+
+// The preset's fontScale of 2 would select the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 /** Time passes only when a test advances it, so neither the date nor the machine's speed matters. */
 function resetClock() {
