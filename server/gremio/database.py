@@ -2,9 +2,8 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated, Any
+from typing import Any
 
-from fastapi import Depends, Request
 from sqlalchemy import Dialect, Executable, NullPool, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError, DisconnectionError
@@ -95,24 +94,3 @@ async def fetch_rows(
 def get_constraint_name(error: DBAPIError) -> str | None:
     """Return the name of the constraint, or of the trigger rule, that `error` reports."""
     return getattr(error.driver_exception, "constraint_name", None)
-
-
-async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with begin_session(request.app.state.engine) as session:
-        yield session
-
-
-# The "function" scope commits before the response is sent, so a failed commit is never a 2xx.
-DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]
-
-
-async def get_autocommit_connection(request: Request) -> AsyncIterator[AsyncConnection]:
-    async with open_autocommit_connection(request.app.state.engine) as connection:
-        yield connection
-
-
-# Not for a route that also depends on `DatabaseSession`: holding one pooled connection while
-# waiting for a second can exhaust the pool.
-AutocommitConnection = Annotated[
-    AsyncConnection, Depends(get_autocommit_connection, scope="function")
-]

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 from sqlmodel import select
 
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 
 router = APIRouter(tags=["health"])
 

@@ -5,7 +5,6 @@ from pathlib import Path
 from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
-from fastapi import Depends, Request
 from pydantic import AfterValidator, EmailStr, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -66,11 +65,3 @@ class Settings(DatabaseSettings):
     android_certificate_fingerprints: list[str] = []
     app_store_url: WebUrl | None = None
     play_store_url: WebUrl | None = None
-
-
-async def get_settings(request: Request) -> Settings:
-    settings: Settings = request.app.state.settings
-    return settings
-
-
-AppSettings = Annotated[Settings, Depends(get_settings)]

@@ -4,7 +4,7 @@ import pytest
 from sqlmodel import update
 
 from gremio.accounts.models import UserAccount
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from tests.accounts.builders import PASSWORD, create_user
 from tests.support.servers import create_http_client
 from tests.support.sockets import connect_socket

@@ -3,7 +3,7 @@ from sqlalchemy import text
 
 from gremio.catalogue.errors import SeminarNotFoundError
 from gremio.catalogue.models import Topic
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from tests.bookings.api import post_booking
 from tests.catalogue.builders import create_seminar
 

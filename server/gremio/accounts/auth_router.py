@@ -15,8 +15,7 @@ from gremio.accounts.schemas import (
     TokenPair,
 )
 from gremio.accounts.tokens import decode_token
-from gremio.database import DatabaseSession
-from gremio.settings import AppSettings
+from gremio.dependencies import AppSettings, DatabaseSession
 
 router = APIRouter(prefix="/auth")
 

@@ -10,7 +10,7 @@ from gremio.accounts.errors import NotAuthenticatedError
 from gremio.accounts.login_sessions import check_login_session
 from gremio.accounts.models import UserAccount
 from gremio.accounts.tokens import TokenClaims, decode_token
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 
 _IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 

@@ -10,7 +10,7 @@ from gremio.accounts import link_service
 from gremio.accounts.fields import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH, NewPassword, Token
 from gremio.accounts.models import TokenPurpose, UserAccount
 from gremio.accounts.one_time_tokens import RESET_PATH, VERIFICATION_PATH, find_token_user
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from gremio.pages.rendering import PageRenderer, Pages
 from gremio.schemas import VerbatimText
 

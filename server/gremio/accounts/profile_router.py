@@ -5,7 +5,7 @@ from gremio.accounts.dependencies import CurrentUser, CurrentUserId
 from gremio.accounts.export import AccountExport, build_account_export
 from gremio.accounts.schemas import AccountDeletion, Profile, ProfileUpdate
 from gremio.bookings.writer_slots import WRITER_SLOT
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 
 router = APIRouter(prefix="/me")
 

@@ -6,7 +6,7 @@ from pathlib import Path
 import segno
 from PIL import Image, ImageDraw, ImageFont
 
-from gremio.documents.typography import BOLD_FONT_PATH, REGULAR_FONT_PATH
+from gremio.documents.font_paths import BOLD_FONT_PATH, REGULAR_FONT_PATH
 
 # Line art: one bit per pixel prints in the black plate alone, with no raster at the edges.
 DOTS_PER_INCH = 1200

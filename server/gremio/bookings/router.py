@@ -13,7 +13,7 @@ from gremio.bookings.schemas import (
     BookingUpdate,
 )
 from gremio.bookings.writer_slots import WRITER_SLOT
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 
 router = APIRouter(prefix="/bookings", tags=["bookings"])
 

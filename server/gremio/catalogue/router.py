@@ -13,10 +13,9 @@ from gremio.catalogue.schemas import (
     TopicPublic,
     VenueListItem,
 )
-from gremio.database import AutocommitConnection, DatabaseSession
+from gremio.dependencies import AppSettings, AutocommitConnection, DatabaseSession
 from gremio.etag import create_etag_response
 from gremio.schemas import InputText
-from gremio.settings import AppSettings
 
 router = APIRouter(tags=["catalogue"])
 

@@ -3,10 +3,9 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from gremio.accounts.dependencies import CurrentUser
-from gremio.database import DatabaseSession
+from gremio.dependencies import AppSettings, DatabaseSession
 from gremio.documents import service
 from gremio.documents.service import DocumentKind
-from gremio.settings import AppSettings
 
 router = APIRouter(tags=["documents"])
 

@@ -1,7 +1,6 @@
 """The embedded fonts, the paragraph styles, and the one way that text enters a PDF."""
 
 import unicodedata
-from pathlib import Path
 from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import HexColor
@@ -11,8 +10,8 @@ from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.platypus import Paragraph
 
-REGULAR_FONT_PATH = Path(__file__).parent / "fonts" / "NotoSans-Regular.ttf"
-BOLD_FONT_PATH = REGULAR_FONT_PATH.with_name("NotoSans-SemiBold.ttf")
+from gremio.documents.font_paths import BOLD_FONT_PATH, REGULAR_FONT_PATH
+
 REGULAR_FONT = TTFont(REGULAR_FONT_PATH.stem, REGULAR_FONT_PATH)
 BOLD_FONT = TTFont(BOLD_FONT_PATH.stem, BOLD_FONT_PATH)
 registerFont(REGULAR_FONT)

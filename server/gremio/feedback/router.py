@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from gremio.accounts.dependencies import ClientAddress, OptionalUserId
 from gremio.accounts.rate_limits import RateLimit, enforce_rate_limit
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from gremio.feedback.models import Feedback
 from gremio.feedback.schemas import FeedbackCreate
 

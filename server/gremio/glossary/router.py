@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request, Response
 from sqlmodel import col, select
 
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from gremio.etag import create_etag_response
 from gremio.glossary.models import GlossaryTerm
 from gremio.glossary.schemas import GlossaryTermPublic

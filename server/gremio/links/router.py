@@ -9,10 +9,9 @@ from gremio.catalogue.errors import SeminarNotFoundError
 from gremio.catalogue.models import SeminarState
 from gremio.catalogue.schemas import SeminarDetail
 from gremio.catalogue.service import get_seminar_detail, get_seminar_id
-from gremio.database import DatabaseSession
+from gremio.dependencies import AppSettings, DatabaseSession
 from gremio.formatting import format_price, format_time
 from gremio.pages.rendering import Pages
-from gremio.settings import AppSettings
 
 APP_ID = "app.gremio"
 _PACKAGE = "gremio.links"

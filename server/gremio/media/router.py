@@ -8,14 +8,14 @@ from fastapi.responses import StreamingResponse
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from gremio.accounts.dependencies import CurrentUserId
-from gremio.database import DatabaseSession
+from gremio.dependencies import AppSettings, DatabaseSession
 from gremio.media import service, signing, storage
 from gremio.media.errors import InvalidBackOfficeTokenError
 from gremio.media.models import Media
 from gremio.media.processing import MAX_FILE_BYTES
 from gremio.media.schemas import MediaPublic
 from gremio.schemas import InputText, VerbatimText
-from gremio.settings import AppSettings, Settings
+from gremio.settings import Settings
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from gremio.accounts.dependencies import CurrentUserId
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from gremio.notifications import service
 from gremio.notifications.schemas import NotificationPage
 

@@ -8,8 +8,9 @@ from fastapi import Depends, Request
 from fastapi.responses import HTMLResponse
 from jinja2 import ChoiceLoader, Environment, PackageLoader, StrictUndefined
 
+from gremio.dependencies import AppSettings
 from gremio.localization import Language, load_texts
-from gremio.settings import AppSettings, Settings
+from gremio.settings import Settings
 
 _LAYOUT_PACKAGE = "gremio.pages"
 _HEADERS = {

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from gremio.accounts.dependencies import CurrentUserId
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from gremio.participants import service
 from gremio.participants.schemas import Participant
 

@@ -7,7 +7,7 @@ from gremio.catalogue.errors import SeminarNotFoundError
 from gremio.catalogue.models import Seminar
 from gremio.catalogue.schemas import SeminarSummary
 from gremio.catalogue.service import list_seminar_summaries
-from gremio.database import DatabaseSession
+from gremio.dependencies import DatabaseSession
 from gremio.watchlist import service
 from gremio.watchlist.schemas import SeminarIdList, WatchItemPublic
 
