@@ -78,8 +78,12 @@ async def test_writer_that_gets_no_slot_in_time_is_a_503(
         ("DELETE", "/me"),
     ],
 )
-async def test_each_route_that_takes_the_lock_needs_a_slot(app, client, settings, method, path):
+async def test_each_route_that_takes_the_lock_needs_a_slot(
+    app, user_client, settings, method, path
+):
     settings.booking_queue_timeout_seconds = 0.01
     app.state.writer_slots = asyncio.Semaphore(0)
 
-    assert get_error(await client.request(method, path, json={})) == (503, "service_unavailable")
+    response = await user_client.request(method, path, json={})
+
+    assert get_error(response) == (503, "service_unavailable")
