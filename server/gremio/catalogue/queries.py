@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, literal_column, select
+from sqlalchemy import DateTime, Select, Text, literal_column, select, type_coerce
 from sqlmodel import and_, col, func
 
 from gremio.catalogue.models import Hotel, Seminar, SeminarState, Topic, Venue
@@ -18,6 +18,8 @@ START_ORDER = (col(Seminar.start_at), col(Seminar.id))
 
 def select_seminar_summaries() -> AnySelect:
     """Select the fields of `SeminarSummary`. Run the statement with `fetch_rows`."""
+    # type_coerce skips the conversion of each value in Python. Pydantic creates the enums, and
+    # asyncpg already returns UTC.
     return (
         select(
             col(Seminar.id),
@@ -25,17 +27,17 @@ def select_seminar_summaries() -> AnySelect:
             col(Seminar.title),
             col(Seminar.topic_id),
             col(Topic.name).label("topic_name"),
-            col(Seminar.format),
-            col(Seminar.state),
-            col(Seminar.start_at),
-            col(Seminar.end_at),
+            type_coerce(Seminar.format, Text),
+            type_coerce(Seminar.state, Text),
+            type_coerce(Seminar.start_at, DateTime(timezone=True)),
+            type_coerce(Seminar.end_at, DateTime(timezone=True)),
             col(Hotel.venue_id),
             col(Venue.city),
             col(Hotel.name).label("hotel_name"),
             col(Seminar.capacity),
             (col(Seminar.capacity) - col(Seminar.booked_count)).label("free_places"),
             col(Seminar.price_cents),
-            col(Seminar.updated_at),
+            type_coerce(Seminar.updated_at, DateTime(timezone=True)),
         )
         .join_from(Seminar, Topic)
         .outerjoin_from(Seminar, Hotel)
