@@ -3,6 +3,7 @@
 import unicodedata
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 
 # Only XLSX has numbers and dates. They stay typed, since 1.234 as text would mean thousands.
 Cell = str | float | datetime
@@ -33,6 +34,7 @@ def quote_value(cell: Cell) -> str:
     return repr(text if len(text) <= _MAX_QUOTED_LENGTH else f"{text[:_MAX_QUOTED_LENGTH]}…")
 
 
+@cache
 def fold_name(text: str) -> str:
     """Return the form in which names are compared: without case, umlauts, periods or padding."""
     folded_text = unicodedata.normalize("NFKC", text).casefold().translate(_UMLAUT_SPELLINGS)
