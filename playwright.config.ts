@@ -56,7 +56,8 @@ export default defineConfig({
     {
       ...serverOptions,
       name: 'server',
-      command: 'scripts/run-python.sh -m dev --no-auto-confirm --reset',
+      command:
+        'scripts/run-python.sh -m dev --no-auto-confirm --reset --log-level warning',
       url: `${apiUrl}/health`,
     },
     {

@@ -18,19 +18,19 @@ test('a works council member completes the resolution, shares it and books', asy
   const { seminar } = await signInWithBooking({
     account: { lastName: 'Şahin-Łukasiewicz' },
   });
+  // The meeting must precede the seminar.
+  const meetingYear = seminar.startAt.getFullYear() - 1;
   await app.openSeminar(seminar.code);
 
   await page.getByRole('button', { name: 'Details for the documents' }).click();
   await page.getByRole('button', { name: 'Meeting date' }).click();
-  await page.getByLabel('Meeting date').fill('2026-03-02');
+  await page.getByLabel('Meeting date').fill(`${meetingYear}-03-02`);
   await page.getByLabel('Why the seminar is necessary').fill(REASON);
   await getButton(page, 'Save').click();
   await page.getByRole('button', { name: 'prepared resolution' }).click();
 
   await expect(getFirstPdfPage(page)).toContainText('Şahin-Łukasiewicz');
-  await expect(getFirstPdfPage(page)).toContainText(
-    /02\.03\.2026|2\. März 2026/,
-  );
+  await expect(getFirstPdfPage(page)).toContainText(`02.03.${meetingYear}`);
   await expect(getFirstPdfPage(page)).toContainText(REASON);
   expect(await shareOpenDocument(page)).toBe(`Beschluss ${seminar.code}.pdf`);
 
