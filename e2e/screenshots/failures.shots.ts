@@ -1,7 +1,8 @@
+import { apiUrl } from '../support/environment';
 import { expect, test } from '../support/screenshot-fixtures';
 
 test('error boundary', async ({ page, app, t, captureScreen }) => {
-  await page.route(/\/seminars\/(by-code\/)?[\w-]+$/, async route => {
+  await page.route(`${apiUrl}/seminars/{*,by-code/*}`, async route => {
     const seminar = await (await route.fetch()).json();
     await route.fulfill({ json: { ...seminar, speakers: null } });
   });

@@ -12,7 +12,7 @@ test('signed out', async ({ page, context, app, t, captureScreen }) => {
   await getButton(page, t('common.close')).click();
   await getButton(page, t('settings.legal.title')).click();
   await expect(page.getByRole('link').first()).toBeEnabled();
-  await captureScreen('legal', { height: 960 });
+  await captureScreen('legal', { height: 1020 });
 
   await getButton(page, t('common.back')).click();
   await getButton(page, t('settings.feedback.title')).click();

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../themes/theme';
 import { Icon, type IconGlyph } from '../text/Icon';
+import { useHasLargeText } from '../text/large-text';
 import { Text } from '../text/Text';
 import { Row } from './Row';
 
@@ -19,7 +20,7 @@ interface MenuRowProps {
   onPress: () => void;
   icon?: IconGlyph;
   description?: string;
-  /** The current setting or a count, shown at the end of the row. */
+  /** The current setting or a count, shown at the end of the row, or below a large `label`. */
   value?: string;
   variant?: MenuRowVariant;
   isDisabled?: boolean;
@@ -28,6 +29,7 @@ interface MenuRowProps {
 
 export function MenuRow({
   icon,
+  description,
   value,
   variant = 'navigation',
   isDisabled = false,
@@ -35,6 +37,7 @@ export function MenuRow({
   ...rowProps
 }: MenuRowProps) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isDanger = variant === 'danger';
   const trailingIcon = trailingIcons[variant];
 
@@ -44,13 +47,17 @@ export function MenuRow({
       role={variant === 'external' ? 'link' : 'button'}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
+      description={hasLargeText ? (description ?? value) : description}
       labelColor={isDanger ? 'danger' : 'text'}
       leading={
-        icon && <Icon glyph={icon} color={isDanger ? 'danger' : 'success'} />
+        icon &&
+        !hasLargeText && (
+          <Icon glyph={icon} color={isDanger ? 'danger' : 'success'} />
+        )
       }
       trailing={
         <>
-          {value ? (
+          {value && !hasLargeText ? (
             <Text variant="caption" color="textSecondary" style={styles.value}>
               {value}
             </Text>

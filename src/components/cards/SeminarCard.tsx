@@ -20,6 +20,7 @@ import { type Tone, toneAccents } from '../../themes/tones';
 import { toBerlinTime } from '../../utils/berlin-time';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../text/Icon';
+import { useHasLargeText } from '../text/large-text';
 import { Text } from '../text/Text';
 import { AvailabilityChip } from './AvailabilityChip';
 import { Card } from './Card';
@@ -52,6 +53,7 @@ export function SeminarCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const start = toBerlinTime(seminar.startAt, language);
   const titleColor = isGreyedOut ? 'textSecondary' : 'text';
 
@@ -64,18 +66,16 @@ export function SeminarCard({
             { backgroundColor: toneAccents[isGreyedOut ? 'neutral' : tone] },
           ]}
         />
-        <View aria-hidden style={styles.date}>
-          <Text variant="title" color={titleColor} maxFontSizeMultiplier={1.3}>
-            {start.format('D')}
-          </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}
-          >
-            {start.format('MMM')}
-          </Text>
-        </View>
+        {!hasLargeText && (
+          <View aria-hidden style={styles.date}>
+            <Text variant="title" color={titleColor}>
+              {start.format('D')}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {start.format('MMM')}
+            </Text>
+          </View>
+        )}
         <View style={styles.details}>
           <Text
             variant="cardTitle"
@@ -86,13 +86,15 @@ export function SeminarCard({
             {seminar.title}
           </Text>
           <View style={styles.location}>
-            <View style={styles.locationIcon}>
-              <Icon
-                glyph={seminar.format === 'online' ? Video : MapPin}
-                color="textSecondary"
-                size={14}
-              />
-            </View>
+            {!hasLargeText && (
+              <View style={styles.locationIcon}>
+                <Icon
+                  glyph={seminar.format === 'online' ? Video : MapPin}
+                  color="textSecondary"
+                  size={14}
+                />
+              </View>
+            )}
             {/* Two texts, so that the dates move to the next line as a whole. */}
             <View style={styles.locationTexts}>
               <Text

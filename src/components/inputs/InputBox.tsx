@@ -11,6 +11,7 @@ import { radii, sizes, spacing } from '../../themes/metrics';
 import { createThemedStyles, useTheme } from '../../themes/theme';
 import { typography } from '../../themes/typography';
 import { Icon, type IconGlyph } from '../text/Icon';
+import { MAX_FONT_SCALE } from '../text/large-text';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -46,6 +47,7 @@ export function InputBox({
       {icon && <Icon glyph={icon} color="textSecondary" />}
       <TextInput
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={colors.success}
         selectionColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}

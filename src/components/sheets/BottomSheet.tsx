@@ -18,6 +18,7 @@ import { createThemedStyles } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
 import { FieldScrollView } from '../layout/FieldScrollView';
 import { Text } from '../text/Text';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface BottomSheetProps {
   isVisible: boolean;
@@ -116,6 +117,7 @@ export function BottomSheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -18,7 +18,6 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../redux/hooks';
 import type { Credentials } from '../../services/api/types';
 import { signIn } from '../../services/auth/session-thunks';
-import { spacing } from '../../themes/metrics';
 import { EmailField } from './fields/EmailField';
 import { PasswordField } from './fields/PasswordField';
 import { useFinishSignIn } from './useFinishSignIn';
@@ -108,7 +107,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    marginTop: 'auto',
-    marginBottom: -spacing.lg,
   },
 });

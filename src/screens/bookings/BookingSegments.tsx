@@ -23,6 +23,7 @@ import { screenMargin, spacing } from '../../themes/metrics';
 import { BookingOptions } from './actions/BookingOptions';
 import { BookingRow } from './BookingRow';
 import { EmptySegment } from './EmptySegment';
+import { useFollowFirmBooking } from './useFollowFirmBooking';
 import { useStatusAnnouncements } from './useStatusAnnouncements';
 
 type Selection = NonNullable<TabParamList['MySeminars']>;
@@ -59,6 +60,7 @@ export function BookingSegments({
       onSelect({ segment: getSegment(booking), bookingId: booking.id }),
     [onSelect],
   );
+  useFollowFirmBooking(bookings, showBooking);
 
   function scrollToSelectedBooking() {
     const index = rows.findIndex(({ id }) => id === selection?.bookingId);

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import {
   buildBooking,
   buildProfile,
   buildSeminar,
+  buildSeminarDetail,
   buildTime,
   buildUpdatedAt,
 } from '../../../test/builders';
@@ -87,6 +88,23 @@ test('Book now sends one request and switches to Booked', async () => {
   expect(await screen.findByText('Pending confirmation')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Booked · 1' })).toBeChecked();
   expect(server.listRequests(route)).toHaveLength(1);
+});
+
+test('Book now on the seminar page also switches to Booked', async () => {
+  const booking = buildBooking();
+  const { navigation } = await renderBookings([booking], {
+    'GET /seminars/seminar-1': buildSeminarDetail(),
+    'POST /bookings/booking-1/confirm': buildBooking({
+      status: 'pendingConfirmation',
+      updatedAt,
+    }),
+  });
+  await pressControl(new RegExp(booking.seminar.title));
+
+  await pressControl(/Book now/);
+  await act(async () => navigation.goBack());
+
+  expect(screen.getByRole('radio', { name: 'Booked · 1' })).toBeChecked();
 });
 
 test('a refused Book now says why and keeps the segment', async () => {
@@ -194,4 +212,24 @@ test('a running online seminar offers its link', async () => {
   await pressControl('Join online');
 
   expect(services.externalLinks.openUrl).toHaveBeenCalledWith(onlineLink);
+});
+
+test('the cancel question closes when the provider cancels first', async () => {
+  const { socket } = await renderBookings([buildBooking()]);
+  await pressControl(/More options/);
+  await pressControl('Cancel reservation');
+  const question = await screen.findByText('Cancel this reservation?');
+
+  await act(async () =>
+    socket.send(
+      'booking:updated',
+      buildBooking({
+        status: 'cancelled',
+        cancellationReason: 'provider',
+        updatedAt,
+      }),
+    ),
+  );
+
+  await waitFor(() => expect(question).not.toBeOnTheScreen());
 });

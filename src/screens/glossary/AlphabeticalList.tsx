@@ -43,9 +43,12 @@ export function AlphabeticalList({
     );
   }
 
-  function jumpToLetter(letter: string) {
+  async function jumpToLetter(letter: string) {
     setSelectedLetter(letter);
-    void listRef.current?.scrollToIndex({ index: items.indexOf(letter) });
+    const index = items.indexOf(letter);
+    await listRef.current?.scrollToIndex({ index });
+    // The first jump relies on estimated row heights, and misses when they vary much.
+    await listRef.current?.scrollToIndex({ index });
   }
 
   return (

@@ -90,10 +90,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1, flexShrink: 1 },
   // Aligns the label, not the touch target, with the screen margin.
   reset: { marginEnd: -spacing.sm },
   banner: { marginBottom: spacing.md },

@@ -6,7 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { type MenuItem, MenuSheet } from '../../../components/sheets/MenuSheet';
 import { useLiveSeminar } from '../../../hooks/useLiveSeminar';
 import type { Booking } from '../../../services/api/types';
-import { getCancellationKind } from '../../../services/bookings/booking-rules';
+import {
+  getCancellationKind,
+  isChangeable,
+} from '../../../services/bookings/booking-rules';
 import { SeminarCaption } from '../SeminarCaption';
 import { CancelBookingSheet } from './CancelBookingSheet';
 import { useAddToCalendar } from './useAddToCalendar';
@@ -44,7 +47,11 @@ export function BookingOptions({ booking, onClosed }: BookingOptionsProps) {
   return (
     <MenuSheet
       title={seminar.code}
-      items={[shareItems.send, calendarItem, cancelItem]}
+      items={[
+        shareItems.send,
+        calendarItem,
+        ...(isChangeable(booking) ? [cancelItem] : []),
+      ]}
       onClosed={selectedItem => !selectedItem?.isDestructive && onClosed()}
     >
       <SeminarCaption seminar={seminar} />

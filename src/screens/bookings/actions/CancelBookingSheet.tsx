@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '../../../components/sheets/ConfirmationSheet';
@@ -7,7 +8,10 @@ import { useToast } from '../../../components/states/Toast';
 import { useCancelBookingMutation } from '../../../services/api/bookings-api';
 import { getErrorText } from '../../../services/api/error-text';
 import type { Booking } from '../../../services/api/types';
-import { getCancellationKind } from '../../../services/bookings/booking-rules';
+import {
+  getCancellationKind,
+  isChangeable,
+} from '../../../services/bookings/booking-rules';
 import { CancellationTerms } from '../CancellationTerms';
 
 interface CancelBookingSheetProps {
@@ -24,6 +28,15 @@ export function CancelBookingSheet({
   const { close, ...presenceProps } = useSheetPresence(onClosed);
   const [cancelBooking, { isLoading, error }] = useCancelBookingMutation();
   const kind = getCancellationKind(booking);
+
+  // The provider can cancel the booking while the question is open.
+  const isObsolete = !isChangeable(booking) && !isLoading;
+  const closeObsoleteSheet = useEffectEvent(close);
+  useEffect(() => {
+    if (isObsolete) {
+      closeObsoleteSheet();
+    }
+  }, [isObsolete]);
 
   async function handleConfirm() {
     const result = await cancelBooking(booking.id);

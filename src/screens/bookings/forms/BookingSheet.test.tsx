@@ -212,3 +212,20 @@ test('the note survives a session that ends while the sheet is open', async () =
 
   expect(await screen.findByDisplayValue('Vegetarian')).toBeOnTheScreen();
 });
+
+test('a seminar that is cancelled meanwhile can no longer be booked', async () => {
+  const { socket } = await renderSeminar({ replies });
+  await pressControl('Book');
+
+  await act(async () =>
+    socket.send(
+      'seminar:updated',
+      buildSeminar({ state: 'cancelled', updatedAt: buildUpdatedAt(2) }),
+    ),
+  );
+
+  expect(await screen.findByText(/has been cancelled/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Confirm booking' }),
+  ).toBeDisabled();
+});

@@ -14,6 +14,7 @@ import type {
   SeminarSummary,
 } from '../../../services/api/types';
 import { needsOvernightStay } from '../../../services/bookings/booking-rules';
+import { acceptsBookings } from '../../../services/catalogue/availability';
 import {
   formatFee,
   formatLocation,
@@ -44,6 +45,9 @@ export function BookingSheet({ seminar, intent, onClosed }: BookingSheetProps) {
     BookingIntent | 'waitlist'
   >();
   const kind = submittedKind ?? (seminar.freePlaces > 0 ? intent : 'waitlist');
+
+  const closedCode =
+    seminar.state === 'cancelled' ? 'seminar_cancelled' : 'seminar_started';
 
   async function submitAnswers(answers: Answers) {
     setSubmittedKind(kind);
@@ -76,6 +80,9 @@ export function BookingSheet({ seminar, intent, onClosed }: BookingSheetProps) {
       <FormSheet
         title={t(`bookings.sheet.${kind}.title`)}
         submitLabel={t(`bookings.sheet.${kind}.submit`)}
+        blockingError={
+          acceptsBookings(seminar) ? undefined : t(`errors.codes.${closedCode}`)
+        }
         onClosed={() => onClosed(result)}
       >
         <FactRow

@@ -15,6 +15,8 @@ interface FormSheetProps {
   title: string;
   /** Defaults to "Save". */
   submitLabel?: string;
+  /** Says why the form can no longer be submitted, and disables its button. */
+  blockingError?: string;
   onClosed: () => void;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ interface FormSheetProps {
 export function FormSheet({
   title,
   submitLabel,
+  blockingError,
   onClosed,
   children,
 }: FormSheetProps) {
@@ -103,10 +106,12 @@ export function FormSheet({
       footer={
         <>
           <OfflineBanner />
-          <ErrorBanner message={isOffline ? undefined : submitError} />
+          <ErrorBanner
+            message={blockingError ?? (isOffline ? undefined : submitError)}
+          />
           <Button
             label={submitLabel ?? t('common.save')}
-            isDisabled={isOffline}
+            isDisabled={isOffline || blockingError !== undefined}
             isLoading={submitting || submitSucceeded}
             onPress={form.submit}
           />

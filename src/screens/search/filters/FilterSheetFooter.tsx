@@ -42,6 +42,6 @@ export function FilterSheetFooter({
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  mainButton: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainButton: { flexGrow: 1, maxWidth: '100%' },
 });
