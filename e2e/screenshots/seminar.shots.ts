@@ -49,6 +49,11 @@ test('signed out', async ({
   await context.setOffline(true);
   await expect(page.getByText(t('seminar.weather.unavailable'))).toBeVisible();
   await captureScreen('offline');
+
+  await page
+    .getByRole('button', { name: t('watchlist.addSeminar', { title: '' }) })
+    .click();
+  await captureScreen('offline-toast', { showsToast: true });
 });
 
 test('without data', async ({ page, app, t, captureScreen }) => {

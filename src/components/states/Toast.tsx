@@ -23,10 +23,15 @@ type ShowToast = (toast: ToastOptions) => void;
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
-// Clears both the tab bar and an action bar.
-const BOTTOM_OFFSET = 88;
+// Clears the tab bar.
+const MIN_BOTTOM_OFFSET = 88;
 
 const ToastContext = createContext<ShowToast | null>(null);
+
+/** The focused screen's action bar reports its height here, so that a toast stays above it. */
+export const ActionBarHeightContext = createContext<(height: number) => void>(
+  () => {},
+);
 
 /** Returns a function that shows a short confirmation and replaces the previous one. */
 export function useToast(): ShowToast {
@@ -39,6 +44,7 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
 
   useEffect(() => {
     if (!toast) {
@@ -55,19 +61,32 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <ActionBarHeightContext value={setActionBarHeight}>
+        {children}
+      </ActionBarHeightContext>
+      {toast && (
+        <Toast
+          {...toast}
+          actionBarHeight={actionBarHeight}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }
 
-function Toast({
-  message,
-  action,
-  onDismiss,
-}: ToastOptions & { onDismiss: () => void }) {
+interface ToastProps extends ToastOptions {
+  actionBarHeight: number;
+  onDismiss: () => void;
+}
+
+function Toast({ message, action, actionBarHeight, onDismiss }: ToastProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const bottomOffset = Math.max(
+    bottom + MIN_BOTTOM_OFFSET,
+    actionBarHeight + spacing.sm,
+  );
   useAnnouncement(message);
 
   return (
@@ -75,7 +94,7 @@ function Toast({
       role="status"
       style={[
         styles.toast,
-        { bottom: bottom + BOTTOM_OFFSET },
+        { bottom: bottomOffset },
         !action && styles.passive,
       ]}
     >
