@@ -99,7 +99,7 @@ export function BottomSheet({
             <Text
               role="heading"
               variant="title"
-              maxFontSizeMultiplier={1.4}
+
               style={styles.title}
             >
               {title}

@@ -7,7 +7,7 @@ import type { ColorName } from '../../themes/colors';
 import { useTheme } from '../../themes/theme';
 import { type TextVariant, typography } from '../../themes/typography';
 import { addSoftHyphens } from '../../utils/hyphenation';
-import { MAX_FONT_SCALE } from './large-text';
+import { MAX_FONT_SCALE, MAX_TITLE_SCALE } from './large-text';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,7 +26,9 @@ export function Text({
   return (
     <NativeText
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'title' ? MAX_TITLE_SCALE : MAX_FONT_SCALE
+      }
       {...textProps}
       style={[typography[variant], { color: colors[color] }, style]}
     >

@@ -43,12 +43,9 @@ export function AlphabeticalList({
     );
   }
 
-  async function jumpToLetter(letter: string) {
+  function jumpToLetter(letter: string) {
     setSelectedLetter(letter);
-    const index = items.indexOf(letter);
-    await listRef.current?.scrollToIndex({ index });
-    // The first jump relies on estimated row heights, and misses when they vary much.
-    await listRef.current?.scrollToIndex({ index });
+    void listRef.current?.scrollToIndex({ index: items.indexOf(letter) });
   }
 
   return (

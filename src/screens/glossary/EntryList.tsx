@@ -30,8 +30,6 @@ export function EntryList(listProps: EntryListProps) {
       getItemType={getItemType}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // New search results must start at the top, not follow the row that was visible.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottom + spacing.xl }}
       {...listProps}
     />

@@ -37,5 +37,12 @@ export function SearchResults({ results, onReset }: SearchResultsProps) {
       </ScreenScrollView>
     );
   }
-  return <EntryList ref={listRef} data={items} />;
+  return (
+    <EntryList
+      ref={listRef}
+      data={items}
+      // New results must start at the top, not follow the row that was visible.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
 }

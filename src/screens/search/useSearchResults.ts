@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
+import { useServices } from '../../platform/ServicesProvider';
 import { useAppSelector } from '../../redux/hooks';
 import {
   selectSeminarIdByCode,
@@ -11,7 +12,7 @@ import {
   useSearchSeminarsInfiniteQuery,
 } from '../../services/api/catalogue-api';
 import type { SeminarPage, SeminarSummary } from '../../services/api/types';
-import { parseSeminarCode } from '../../services/catalogue/seminar-code';
+import { extractSeminarCode } from '../../services/catalogue/seminar-code';
 import type { SearchFilters } from '../../services/search/search-filters';
 
 /**
@@ -29,9 +30,10 @@ function listUniqueSeminars(pages: SeminarPage[]): SeminarSummary[] {
   return [...new Map(seminars.map(seminar => [seminar.id, seminar])).values()];
 }
 
-/** The search lists upcoming seminars only, whereas a code also identifies a past one. */
+/** The search lists upcoming seminars only, whereas a code or a shared link also identifies a past one. */
 function useCodeMatch(text: string) {
-  const code = parseSeminarCode(text);
+  const { apiBaseUrl } = useServices().configuration;
+  const code = extractSeminarCode(text, apiBaseUrl);
   const { isFetching } = useGetSeminarByCodeQuery(code ?? skipToken);
   const codeMatch = useAppSelector(state => {
     const seminarId = code && selectSeminarIdByCode(state, code);

@@ -6,6 +6,8 @@ import { useToast } from '../../components/states/Toast';
 import { useMyBookings } from '../../hooks/useAccountQueries';
 import { useIsSignedIn } from '../../hooks/useIsSignedIn';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../redux/hooks';
+import { selectUserId } from '../../redux/slices/session-slice';
 import { getSegment } from '../../services/bookings/segments';
 import type {
   BookingIntent,
@@ -16,6 +18,31 @@ interface BookingFlowOptions {
   hasBooking: boolean;
   /** Brings the user's existing booking into view. */
   onShowBooking: () => void;
+}
+
+/** The open sheet outlasts an expired session, but its note returns only to the user who typed it. */
+function useSheetIntent() {
+  const isFocused = useIsFocused();
+  const userId = useAppSelector(selectUserId);
+  const [sheet, setSheet] = useState<{
+    intent: BookingIntent;
+    userId: string | null;
+  }>();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+
+  // During rendering, because an effect would let the sheet appear for a frame.
+  if (isFocused !== wasFocused) {
+    setWasFocused(isFocused);
+    if (isFocused && sheet?.userId !== userId) {
+      setSheet(undefined);
+    }
+  }
+
+  function setIntent(intent: BookingIntent | undefined) {
+    setSheet(intent && { intent, userId });
+  }
+
+  return [sheet?.intent, setIntent] as const;
 }
 
 /** Leads from Reserve or Book through signing in and the Booking Sheet to My Seminars. */
@@ -30,7 +57,7 @@ export function useBookingFlow({
   const isFocused = useIsFocused();
   const isSignedIn = useIsSignedIn();
   const { bookings, error } = useMyBookings();
-  const [intent, setIntent] = useState<BookingIntent>();
+  const [intent, setIntent] = useSheetIntent();
   const [intentBeforeSignIn, setIntentBeforeSignIn] = useState<BookingIntent>();
   const isAwaitingBookings = isSignedIn && !bookings && !error;
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildBooking,
   buildSeminar,
+  buildTokens,
   buildUpdatedAt,
 } from '../../../../test/builders';
 import { fail } from '../../../../test/fakes/fake-server';
@@ -192,11 +193,12 @@ test('leaving Sign In forgets the chosen sheet', async () => {
   expect(screen.queryByText('Book this seminar')).not.toBeOnTheScreen();
 });
 
-test('the note survives a session that ends while the sheet is open', async () => {
+async function endSessionWithNote(furtherReplies = {}) {
   await renderSeminar({
     replies: {
       [createRoute]: fail(401, 'not_authenticated'),
       'POST /auth/refresh': fail(401, 'not_authenticated'),
+      ...furtherReplies,
     },
   });
   await pressControl('Reserve');
@@ -207,6 +209,34 @@ test('the note survives a session that ends while the sheet is open', async () =
       screen.queryByText('Reserve a place', { includeHiddenElements: true }),
     ).not.toBeOnTheScreen(),
   );
+}
+
+test('the note does not pass to another user who signs in', async () => {
+  await endSessionWithNote({
+    'POST /auth/login': buildTokens({ userId: 'user-2' }),
+  });
+
+  await submitSignInForm();
+
+  expect(
+    await screen.findByRole('button', { name: 'Reserve' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Vegetarian')).toBeNull();
+});
+
+test('the note does not return when Sign In is left', async () => {
+  await endSessionWithNote();
+
+  await pressControl('Back');
+
+  expect(
+    await screen.findByRole('button', { name: 'Reserve' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('Vegetarian')).toBeNull();
+});
+
+test('the note survives a session that ends while the sheet is open', async () => {
+  await endSessionWithNote();
 
   await submitSignInForm();
 

@@ -69,7 +69,7 @@ export function SeminarFacts({ seminar, booking }: SeminarFactsProps) {
         <Chip tone="success" label={seminar.topicName} />
         <Chip label={t(`common.formats.${seminar.format}`)} />
       </ChipRow>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="title">
         {seminar.title}
       </Text>
       <FactRow
