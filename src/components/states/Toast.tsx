@@ -135,7 +135,7 @@ const useStyles = createThemedStyles(colors => ({
   message: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
+    flexBasis: 160,
     paddingHorizontal: spacing.lg,
     paddingVertical: 14,
   },

@@ -73,20 +73,23 @@ describe('free text', () => {
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('shift ');
   });
 
-  test('a typed code finds a past seminar', async () => {
-    await renderSearch({
-      'GET /seminars': buildSeminarPage([]),
-      'GET /seminars/by-code/BR-1042': buildSeminarDetail({
-        startAt: buildTime(-10),
-        endAt: buildTime(-8),
-      }),
-    });
+  test.each(['br 1042', 'gremio://seminars/BR-1042'])(
+    '%s finds a past seminar',
+    async text => {
+      await renderSearch({
+        'GET /seminars': buildSeminarPage([]),
+        'GET /seminars/by-code/BR-1042': buildSeminarDetail({
+          startAt: buildTime(-10),
+          endAt: buildTime(-8),
+        }),
+      });
 
-    await submitText('br 1042');
+      await submitText(text);
 
-    expect(screen.getByText('Found by its code, BR-1042')).toBeOnTheScreen();
-    expect(screen.getByText('Has taken place')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Found by its code, BR-1042')).toBeOnTheScreen();
+      expect(screen.getByText('Has taken place')).toBeOnTheScreen();
+    },
+  );
 
   test('text that only resembles a code lists its text matches', async () => {
     await renderSearch();
