@@ -10,16 +10,16 @@ const SKELETON_ROW_COUNT = 5;
 /** Fills a sheet whose options are still loading or failed to load. */
 export function OptionsPlaceholder({ query }: { query: QueryStatus }) {
   return (
-    <QueryPlaceholder
-      isCompact
-      query={query}
-      skeleton={
-        <Skeleton>
-          {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
-            <SkeletonBlock key={index} height={sizes.touchTarget} />
-          ))}
-        </Skeleton>
-      }
-    />
+    <QueryPlaceholder isCompact query={query} skeleton={<OptionsSkeleton />} />
+  );
+}
+
+function OptionsSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <SkeletonBlock key={index} height={sizes.touchTarget} />
+      ))}
+    </Skeleton>
   );
 }
