@@ -33,5 +33,5 @@ process.env.TZ = 'UTC';
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // With an empty cache, a file's first render transforms React Native's lazy modules.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };
