@@ -80,6 +80,56 @@ test('Book now brings the booking into view in a long list', async ({
   ).toBeInViewport();
 });
 
+test('after Book now on the seminar page, My Seminars shows the booking', async ({
+  page,
+  app,
+  signInWithBooking,
+}) => {
+  const { seminar } = await signInWithBooking();
+  await app.openTab('MySeminars');
+  await page.getByRole('radio', { name: 'Reserved · 1' }).click();
+  await getSeminarCard(page, seminar).click();
+  await expect(getHeading(page, 'Your next steps')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Book now' }).click();
+  await expect(page.getByText('Firm booking sent')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getSeminarCard(page, seminar)).toContainText(
+    'Pending confirmation',
+  );
+});
+
+test('a double tap on Book does not confirm the sheet that it opens', async ({
+  page,
+  app,
+  sql,
+  createAccount,
+  createSeminar,
+}) => {
+  const seminar = await createSeminar();
+  await page.clock.install();
+  await app.signIn(await createAccount());
+  await app.openSeminar(seminar.code);
+  await getButton(page, 'Book').hover();
+  // A paused clock keeps the interval between the taps independent of the machine.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(page.getByText('Confirm booking')).toBeAttached();
+  await page.clock.runFor(300);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Book')).toBeVisible();
+  expect(
+    await sql('SELECT 1 FROM booking WHERE seminar_id = $1', [seminar.id]),
+  ).toEqual([]);
+});
+
 test('a signed-out user returns to the Booking Sheet after signing in', async ({
   page,
   app,

@@ -35,7 +35,7 @@ test('acceptance check 1: topic, two cities and three months list only matching 
   const listCardTexts = () =>
     page
       .getByRole('button')
-      .filter({ hasText: ' · ' })
+      .filter({ hasText: ' ·' })
       .evaluateAll(cards =>
         cards
           .sort(
@@ -49,7 +49,7 @@ test('acceptance check 1: topic, two cities and three months list only matching 
     .poll(listCardTexts)
     .toEqual(
       expectedRows.map(row =>
-        expect.stringContaining(`${row.start_date}${row.title}${row.city} · `),
+        expect.stringContaining(`${row.start_date}${row.title}${row.city} ·`),
       ),
     );
   expect(new Set(expectedRows.map(row => row.city)).size).toBe(2);

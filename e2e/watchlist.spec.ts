@@ -79,7 +79,7 @@ test('a short swipe keeps the seminar, and its card still opens', async ({
   await app.launch();
   await new SearchDriver(page, t).watchSeminar('BR-1042');
   await app.openTab('Watchlist');
-  const card = page.getByRole('button').filter({ hasText: 'Hamburg · ' });
+  const card = page.getByRole('button').filter({ hasText: 'Hamburg ·' });
 
   await swipeLeft(card, 30);
 
