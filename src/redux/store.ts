@@ -30,7 +30,12 @@ import { registerWatchlistListeners } from './listeners/watchlist-listeners';
 import { CACHE_KEY, restoreCache, saveCache } from './persistence/stored-cache';
 import { createUserDataConfig } from './persistence/user-data';
 import { rootReducer } from './root-reducer';
-import { selectUserId, signedIn, signedOut } from './slices/session-slice';
+import {
+  selectHasSessionEnded,
+  selectUserId,
+  signedIn,
+  signedOut,
+} from './slices/session-slice';
 import type { AppDispatch, AppThunk, RootState } from './types';
 
 const listenerRegistrations = [
@@ -53,8 +58,12 @@ export interface AppStore extends Store<RootState> {
 }
 
 /** The keychain decides who is signed in. A restored backup, for one, brings the state without the tokens. */
-function reconcileSession(): AppThunk {
-  return (dispatch, getState, { tokenStore }) => {
+function reconcileSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { tokenStore }) => {
+    // The keychain may have refused to delete the tokens when the session ended.
+    if (tokenStore.getUserId() && selectHasSessionEnded(getState())) {
+      await tokenStore.clearTokens();
+    }
     const storedUserId = selectUserId(getState());
     const userId = tokenStore.getUserId();
     if (storedUserId && storedUserId !== userId) {
@@ -120,7 +129,7 @@ export async function createStore(
   if (serializedCache) {
     await dispatch(restoreCache(serializedCache));
   }
-  dispatch(reconcileSession());
+  await dispatch(reconcileSession());
 
   async function flush() {
     await Promise.all([persistor.flush(), dispatch(saveCache())]);

@@ -4,9 +4,15 @@ interface SessionState {
   userId: string | null;
   /** The server ended the session, and the user has not been told yet. */
   hasExpired: boolean;
+  /** A session has ended on this phone, and none has begun since. */
+  hasEnded: boolean;
 }
 
-const initialState: SessionState = { userId: null, hasExpired: false };
+const initialState: SessionState = {
+  userId: null,
+  hasExpired: false,
+  hasEnded: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -16,6 +22,7 @@ export const sessionSlice = createSlice({
     signedIn: (_state, { payload }: PayloadAction<{ userId: string }>) => ({
       userId: payload.userId,
       hasExpired: false,
+      hasEnded: false,
     }),
     signedOut: (
       _state,
@@ -23,6 +30,7 @@ export const sessionSlice = createSlice({
     ) => ({
       userId: null,
       hasExpired: payload.hasExpired,
+      hasEnded: true,
     }),
     expiryAcknowledged(state) {
       state.hasExpired = false;
@@ -32,9 +40,14 @@ export const sessionSlice = createSlice({
     selectUserId: state => state.userId,
     selectIsSignedIn: state => state.userId !== null,
     selectHasSessionExpired: state => state.hasExpired,
+    selectHasSessionEnded: state => state.hasEnded,
   },
 });
 
 export const { signedIn, signedOut, expiryAcknowledged } = sessionSlice.actions;
-export const { selectUserId, selectIsSignedIn, selectHasSessionExpired } =
-  sessionSlice.selectors;
+export const {
+  selectUserId,
+  selectIsSignedIn,
+  selectHasSessionExpired,
+  selectHasSessionEnded,
+} = sessionSlice.selectors;

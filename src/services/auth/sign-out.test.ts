@@ -204,6 +204,19 @@ describe('when the keychain fails', () => {
     expect(server.listRequests('POST /auth/logout')).toHaveLength(1);
   });
 
+  test('a restart after signing out stays signed out', async () => {
+    const { store, services } = await createSession();
+    jest
+      .spyOn(services.secureStorage, 'removeItem')
+      .mockRejectedValueOnce(new Error('locked'));
+    await store.dispatch(signOut());
+    await store.close();
+
+    const restarted = await createTestStore({ services });
+
+    expect(selectIsSignedIn(restarted.store.getState())).toBe(false);
+  });
+
   test('a failed sign-in leaves no token in use', async () => {
     const { store, server, services } = await createTestStore();
     jest
