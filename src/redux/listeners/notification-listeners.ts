@@ -18,6 +18,9 @@ import { selectIsSignedIn, signedIn } from '../slices/session-slice';
 import { languageChosen } from '../slices/settings-slice';
 import type { AppStartListening, AppThunk } from '../types';
 
+// A resync follows each return from the system settings, where the permission may have changed.
+const isRescheduleTrigger = isAnyOf(resyncRequested, languageChosen);
+
 function sendPushToken(pushGateway: PushGateway): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const pushToken =
@@ -64,9 +67,8 @@ export function registerNotificationListeners(
   });
 
   startListening({
-    // A resync follows each return from the system settings, where the permission may have changed.
     predicate: (action, state, previousState) =>
-      isAnyOf(resyncRequested, languageChosen)(action) ||
+      isRescheduleTrigger(action) ||
       selectMyBookings(state) !== selectMyBookings(previousState) ||
       selectAreRemindersEnabled(state) !==
         selectAreRemindersEnabled(previousState),

@@ -2,7 +2,11 @@ import type { TFunction } from 'i18next';
 
 import type { Language } from '../../i18n/language';
 import { differsFromBerlinTime, toBerlinDate } from '../../utils/berlin-time';
-import { formatShortDateRange, formatTime } from '../../utils/date-format';
+import {
+  formatDate,
+  formatShortDateRange,
+  formatTime,
+} from '../../utils/date-format';
 import { formatPrice } from '../../utils/price-format';
 import type { SeminarSummary } from '../api/types';
 
@@ -29,6 +33,16 @@ export function labelTimeZone(
     : text;
 }
 
+/** Formats as "16 Feb, 09:00". */
+export function formatStart(
+  startAt: string,
+  language: Language,
+  t: TFunction,
+): string {
+  const text = `${formatDate(startAt, language)}, ${formatTime(startAt)}`;
+  return labelTimeZone(text, startAt, t);
+}
+
 /** Formats as "25–29 Jan", or as "16 Feb, 09:00" for a single day. */
 export function formatDates(
   seminar: SeminarSchedule,
@@ -36,10 +50,9 @@ export function formatDates(
   t: TFunction,
 ): string {
   const { startAt, endAt } = seminar;
-  const text = formatShortDateRange(seminar, language);
   return toBerlinDate(startAt) === toBerlinDate(endAt)
-    ? labelTimeZone(`${text}, ${formatTime(startAt)}`, startAt, t)
-    : text;
+    ? formatStart(startAt, language, t)
+    : formatShortDateRange(seminar, language);
 }
 
 /** Formats as "Hamburg · 25–29 Jan". */

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../../i18n/language';
-import { formatDate, formatTime } from '../../utils/date-format';
+import { formatDate } from '../../utils/date-format';
 import type { Notice } from '../api/notifications-api';
 import {
   formatLocation,
   formatLocationAndDates,
-  labelTimeZone,
+  formatStart,
 } from '../catalogue/seminar-texts';
 
 type NoticeFacts = Pick<Notice, 'kind' | 'seminar'> &
@@ -35,8 +35,7 @@ function formatDetail(
     kind === 'startsSoon' ||
     kind === 'seminarMoved'
   ) {
-    const start = `${formatDate(seminar.startAt, language)}, ${formatTime(seminar.startAt)}`;
-    return `${formatLocation(seminar, t)} · ${labelTimeZone(start, seminar.startAt, t)}`;
+    return `${formatLocation(seminar, t)} · ${formatStart(seminar.startAt, language, t)}`;
   }
   return formatLocationAndDates(seminar, language, t);
 }
